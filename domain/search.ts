@@ -1,0 +1,69 @@
+import type { CheckItem, TimingType } from './item';
+import { findSourceIndex, foldText, normalizeText } from './text';
+
+const EXCERPT_LEAD_LENGTH = 14;
+const EXCERPT_TAIL_LENGTH = 60;
+
+interface SearchText {
+  title: string;
+  memo: string;
+}
+
+export interface MemoExcerpt {
+  before: string;
+  match: string;
+  after: string;
+}
+
+// Items are immutable, so the entry of an item object never becomes stale.
+const searchTextByItem = new WeakMap<CheckItem, SearchText>();
+
+/** Returns the normalized title and memo of `item`, computing them on first use. */
+export function getSearchText(item: CheckItem): SearchText {
+  let searchText = searchTextByItem.get(item);
+  if (!searchText) {
+    searchText = { title: normalizeText(item.title), memo: foldText(item.memo) };
+    searchTextByItem.set(item, searchText);
+  }
+  return searchText;
+}
+
+/** Keeps the items of `timingType` (`null` for all) whose title or memo contains `query`. */
+export function filterItems(
+  items: readonly CheckItem[],
+  query: string,
+  timingType: TimingType | null,
+): CheckItem[] {
+  const normalizedQuery = normalizeText(query);
+  return items.filter((item) => {
+    if (timingType !== null && item.timingType !== timingType) return false;
+    if (normalizedQuery === '') return true;
+    const { title, memo } = getSearchText(item);
+    return title.includes(normalizedQuery) || memo.includes(normalizedQuery);
+  });
+}
+
+function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** Returns the part of the memo that matches `query`, or `null` unless only the memo matches. */
+export function findMemoExcerpt(item: CheckItem, query: string): MemoExcerpt | null {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === '') return null;
+  const { title, memo } = getSearchText(item);
+  const matchIndex = memo.indexOf(normalizedQuery);
+  if (matchIndex === -1 || title.includes(normalizedQuery)) return null;
+
+  const start = findSourceIndex(item.memo, matchIndex);
+  const remainder = item.memo.slice(start);
+  const matchLength = findSourceIndex(remainder, normalizedQuery.length);
+  const lead = [...item.memo.slice(0, start)];
+  const tail = [...remainder.slice(matchLength)];
+  const ellipsis = lead.length > EXCERPT_LEAD_LENGTH ? '…' : '';
+  return {
+    before: ellipsis + toSingleLine(lead.slice(-EXCERPT_LEAD_LENGTH).join('')).trimStart(),
+    match: toSingleLine(remainder.slice(0, matchLength)),
+    after: toSingleLine(tail.slice(0, EXCERPT_TAIL_LENGTH).join('')),
+  };
+}

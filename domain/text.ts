@@ -1,0 +1,49 @@
+/** Characters that Unicode does not decompose, and the plainer form that people type for them. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_CHARACTER = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const ACCENTED_LATIN_LETTER = /([a-z])[\u0300-\u036f]+/g;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+
+/**
+ * Removes differences of case, character width, Latin accents and spacing. Marks on other scripts
+ * are recomposed and kept, because they make a different letter: カ is not ガ, and и is not й.
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(REPLACED_CHARACTER, (character) => REPLACEMENTS[character] ?? character)
+    .replace(ACCENTED_LATIN_LETTER, '$1')
+    .replace(IRREGULAR_WHITESPACE, ' ')
+    .normalize('NFC');
+}
+
+/** The form in which search queries and whole titles are compared. */
+export function normalizeText(text: string): string {
+  return foldText(text).trim();
+}
+
+/** Maps an index in `foldText(text)` back to the index in `text`, by binary search. */
+export function findSourceIndex(text: string, foldedIndex: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (foldText(text.slice(0, middle)).length <= foldedIndex) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
