@@ -1,0 +1,9 @@
+export const SCREEN_PADDING = 16;
+export const MAX_CONTENT_WIDTH = 600;
+export const ROW_GAP = 6;
+export const CONTROL_GAP = 8;
+export const MIN_ROW_HEIGHT = 60;
+export const CONTROL_SIZE = 52;
+export const MIN_TOUCH_SIZE = 44;
+export const RADIUS = 5;
+export const SHEET_RADIUS = 10;
