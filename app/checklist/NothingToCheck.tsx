@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { useData, useToday } from '@/app/AppContext';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ClosedDoor } from '@/components/illustrations/ClosedDoor';
+import { OpenDoor } from '@/components/illustrations/OpenDoor';
+import { countUnchecked } from '@/domain/checklist';
+import { addDays } from '@/domain/dates';
+import { formatCount } from '@/domain/formatting';
+import { getRecordsOn } from '@/domain/record';
+
+interface NothingToCheckProps {
+  isToday: boolean;
+  isAllChecked: boolean;
+  onAdd: () => void;
+}
+
+export function NothingToCheck({
+  isToday,
+  isAllChecked,
+  onAdd,
+}: NothingToCheckProps): ReactElement {
+  const tomorrow = addDays(useToday(), 1);
+  const hasItems = useData(({ items }) => items.length > 0);
+  const tomorrowCount = useData(({ items, recordsByDate }) =>
+    countUnchecked(items, getRecordsOn(recordsByDate, tomorrow), tomorrow),
+  );
+
+  function getMessage(): string {
+    if (!hasItems) return 'Add the things you check before you go out.';
+    const status = isAllChecked ? 'You are ready to go.' : 'None of your items fall on this day.';
+    if (!isToday || tomorrowCount === 0) return status;
+    return `${status}\nTomorrow has ${formatCount(tomorrowCount, 'item')}.`;
+  }
+
+  return (
+    <EmptyState
+      illustration={isAllChecked ? <OpenDoor /> : <ClosedDoor />}
+      title="Nothing to check"
+      message={getMessage()}
+    >
+      <Button
+        label="Add item"
+        glyph="plus"
+        variant={isAllChecked ? 'outline' : 'primary'}
+        onPress={onAdd}
+      />
+    </EmptyState>
+  );
+}

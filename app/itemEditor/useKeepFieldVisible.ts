@@ -1,0 +1,37 @@
+import { useRef, type ComponentRef, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+
+interface KeepFieldVisible {
+  pageProps: { ref: RefObject<ComponentRef<typeof ScrollView> | null>; onLayout: () => void };
+  /** For the direct child of the page that contains the field. */
+  onSectionLayout: (event: LayoutChangeEvent) => void;
+  fieldProps: { onFocus: () => void; onBlur: () => void };
+}
+
+/** Scrolls a low field to the top of its page when it has focus and the keyboard shrinks the page. */
+export function useKeepFieldVisible(): KeepFieldVisible {
+  const pageRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const sectionTop = useRef(0);
+  const isFocused = useRef(false);
+
+  function revealField(): void {
+    if (isFocused.current) pageRef.current?.scrollTo({ y: sectionTop.current });
+  }
+
+  return {
+    pageProps: { ref: pageRef, onLayout: revealField },
+    onSectionLayout(event) {
+      sectionTop.current = event.nativeEvent.layout.y;
+      revealField();
+    },
+    fieldProps: {
+      onFocus() {
+        isFocused.current = true;
+        revealField();
+      },
+      onBlur() {
+        isFocused.current = false;
+      },
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { useData, useDataActions, useServices } from '@/app/AppContext';
+import { useDialogs } from '@/app/overlay/useDialogs';
+import { BLOCKER_TEXTS } from '@/app/shared/blockerTexts';
+import type { ReminderBlocker } from '@/domain/reminderAccess';
+
+interface ReminderSwitch {
+  isOn: boolean;
+  disabled: boolean;
+  onChange: (isOn: boolean) => Promise<void>;
+}
+
+/** Returns the props of a reminder's `Switch`. It shows on while `enable` prompts, then settles. */
+export function useReminderSwitch(
+  setting: 'dailyReminderOn' | 'leaveReminderOn',
+  enable: () => Promise<ReminderBlocker | null>,
+): ReminderSwitch {
+  const { links } = useServices();
+  const { updateSettings } = useDataActions();
+  const { showConfirmation, awaitWrite } = useDialogs();
+  const isStoredOn = useData((state) => state.settings[setting]);
+  const [isEnabling, setIsEnabling] = useState(false);
+
+  async function turnOn(): Promise<void> {
+    setIsEnabling(true);
+    const blocker = await enable().finally(() => setIsEnabling(false));
+    if (!blocker) return;
+    const opensSettings = await showConfirmation({
+      ...BLOCKER_TEXTS[blocker],
+      confirmLabel: 'Open settings',
+      cancelLabel: 'Not now',
+    });
+    if (opensSettings) await links.openSystemSettings();
+  }
+
+  return {
+    isOn: isStoredOn || isEnabling,
+    disabled: isEnabling,
+    async onChange(isOn) {
+      await awaitWrite(isOn ? turnOn() : updateSettings({ [setting]: false }));
+    },
+  };
+}
