@@ -49,47 +49,49 @@ export const ItemRow = memo(function ItemRow({
   const memoLabel = excerpt && `memo: ${excerpt.before}${excerpt.match}${excerpt.after}`;
   return (
     <SwipeToDelete rowId={item.id} onOpenStart={onSwipeStart} onDelete={() => onDelete(item)}>
-      <Card>
-        <Touchable
-          label={[describeItem(item), summary, status, memoLabel].filter(Boolean).join(', ')}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'delete') onDelete(item);
-          }}
-          onPress={() => onEdit(item)}
-          style={styles.row}
-        >
-          <ColorBar colorMark={item.colorMark} />
-          <View style={styles.icon}>
-            <Icon glyph={getItemIcon(item.iconId).glyph} size={28} />
-          </View>
-          <View style={styles.details}>
-            <View style={styles.texts}>
-              <Text variant="rowTitle">{item.title}</Text>
-              <Text variant="secondary" color="textSecondary">
-                {summary}
-              </Text>
-              {excerpt && (
-                <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-                  {excerpt.before}
-                  <Text variant="secondaryStrong" style={styles.match}>
-                    {excerpt.match}
-                  </Text>
-                  {excerpt.after}
+      {(isOpen) => (
+        <Card>
+          <Touchable
+            label={[describeItem(item), summary, status, memoLabel].filter(Boolean).join(', ')}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') onDelete(item);
+            }}
+            onPress={isOpen ? undefined : () => onEdit(item)}
+            style={styles.row}
+          >
+            <ColorBar colorMark={item.colorMark} />
+            <View style={styles.icon}>
+              <Icon glyph={getItemIcon(item.iconId).glyph} size={28} />
+            </View>
+            <View style={styles.details}>
+              <View style={styles.texts}>
+                <Text variant="rowTitle">{item.title}</Text>
+                <Text variant="secondary" color="textSecondary">
+                  {summary}
                 </Text>
+                {excerpt && (
+                  <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                    {excerpt.before}
+                    <Text variant="secondaryStrong" style={styles.match}>
+                      {excerpt.match}
+                    </Text>
+                    {excerpt.after}
+                  </Text>
+                )}
+              </View>
+              {status && (
+                <View style={styles.status}>
+                  <Text variant="captionStrong" color="textSecondary">
+                    {status}
+                  </Text>
+                </View>
               )}
             </View>
-            {status && (
-              <View style={styles.status}>
-                <Text variant="captionStrong" color="textSecondary">
-                  {status}
-                </Text>
-              </View>
-            )}
-          </View>
-          {item.starred && <Star />}
-        </Touchable>
-      </Card>
+            {item.starred && <Star />}
+          </Touchable>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 });

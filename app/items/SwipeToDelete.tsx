@@ -1,11 +1,4 @@
-import {
-  useLayoutEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,7 +13,9 @@ import { ROW_GAP } from '@/constants/layout';
 
 const ACTION_WIDTH = 94;
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps {
+  /** `isOpen` is true from the start of a drag until the row has closed. */
+  children: (isOpen: boolean) => ReactNode;
   /** The row closes when this changes, which is when the list recycles it. */
   rowId: string;
   /** Called when a drag begins, so that the list can close the row that was open. */
@@ -88,15 +83,14 @@ export function SwipeToDelete({
       )}
       containerStyle={styles.container}
     >
-      {/* The end of a drag, or a tap that closes the row, must not also press it. */}
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginBottom: ROW_GAP },
-  inert: { pointerEvents: 'none' },
+
   action: { paddingLeft: ROW_GAP },
   button: {
     flex: 1,
