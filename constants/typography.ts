@@ -20,6 +20,7 @@ export const TEXT_STYLES = {
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: semiBold, fontSize: 16, lineHeight: 22 },
   option: { fontFamily: medium, fontSize: 15, lineHeight: 20 },
+  compactOption: { fontFamily: medium, fontSize: 13, lineHeight: 15 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 19 },
   secondaryStrong: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
   sectionLabel: {

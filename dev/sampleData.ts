@@ -85,10 +85,10 @@ export function createSampleData(today: string): Seed {
 export function createLongTextData(today: string): Seed {
   const sample = createSampleData(today);
   const titles: Record<string, string> = {
-    'House keys': 'House keys, the spare for next door and the bike shed padlock'.slice(0, 60),
+    'House keys': 'House keys, the spares for next door and the garden shed key',
     'Gas off': 'ガスの元栓を閉めて、窓の鍵とエアコンを確認する',
     Wallet: '🐕 Dog’s lead, treats & water 🦴💧',
-    Passport: 'Donaudampfschifffahrtsgesellschaftskapitänsmützenaufbewahrung'.slice(0, 60),
+    Passport: 'Donaudampfschifffahrtsgesellschaftskapitänsausweisschutztüte',
   };
   return {
     ...sample,

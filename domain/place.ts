@@ -32,7 +32,7 @@ export function listEnabledPlaces(places: readonly Place[]): Place[] {
 
 /** "51.50070° N, 0.12460° W" */
 export function formatCoordinates({ latitude, longitude }: Position): string {
-  const latitudeText = `${Math.abs(latitude).toFixed(5)}° ${latitude < 0 ? 'S' : 'N'}`;
-  const longitudeText = `${Math.abs(longitude).toFixed(5)}° ${longitude < 0 ? 'W' : 'E'}`;
+  const latitudeText = `${Math.abs(latitude).toFixed(5)}°\u00a0${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(5)}°\u00a0${longitude < 0 ? 'W' : 'E'}`;
   return `${latitudeText}, ${longitudeText}`;
 }

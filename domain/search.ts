@@ -1,7 +1,7 @@
 import type { CheckItem, TimingType } from './item';
 import { findSourceIndex, foldText, normalizeText } from './text';
 
-const EXCERPT_LEAD_LENGTH = 14;
+const EXCERPT_LEAD_LENGTH = 18;
 const EXCERPT_TAIL_LENGTH = 60;
 
 interface SearchText {
@@ -47,6 +47,14 @@ function toSingleLine(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
 
+/** Keeps the end of `text`, from the start of a word if the text has spaces. */
+function shortenLead(text: string): string {
+  const characters = [...toSingleLine(text)];
+  if (characters.length <= EXCERPT_LEAD_LENGTH) return characters.join('');
+  const lead = characters.slice(-EXCERPT_LEAD_LENGTH).join('');
+  return `…${lead.slice(lead.indexOf(' ') + 1)}`;
+}
+
 /** Returns the part of the memo that matches `query`, or `null` unless only the memo matches. */
 export function findMemoExcerpt(item: CheckItem, query: string): MemoExcerpt | null {
   const normalizedQuery = normalizeText(query);
@@ -58,11 +66,11 @@ export function findMemoExcerpt(item: CheckItem, query: string): MemoExcerpt | n
   const start = findSourceIndex(item.memo, matchIndex);
   const remainder = item.memo.slice(start);
   const matchLength = findSourceIndex(remainder, normalizedQuery.length);
-  const lead = [...item.memo.slice(0, start)];
+
   const tail = [...remainder.slice(matchLength)];
-  const ellipsis = lead.length > EXCERPT_LEAD_LENGTH ? '…' : '';
+
   return {
-    before: ellipsis + toSingleLine(lead.slice(-EXCERPT_LEAD_LENGTH).join('')).trimStart(),
+    before: shortenLead(item.memo.slice(0, start)),
     match: toSingleLine(remainder.slice(0, matchLength)),
     after: toSingleLine(tail.slice(0, EXCERPT_TAIL_LENGTH).join('')),
   };

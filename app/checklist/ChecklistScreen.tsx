@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useData } from '@/app/AppContext';
 import { useOverlays } from '@/app/overlay/OverlayContext';
@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/app/routes';
 import { Screen } from '@/components/common/Screen';
 import { ScrollPage } from '@/components/common/ScrollPage';
 import { useScrollReset } from '@/components/common/useScrollReset';
+import { SCREEN_PADDING } from '@/constants/layout';
 import { buildPresortedChecklist } from '@/domain/checklist';
 import type { CheckItem } from '@/domain/item';
 import { getRecordsOn } from '@/domain/record';
@@ -19,7 +20,7 @@ import { DaySummary } from './DaySummary';
 import { EntryList } from './EntryList';
 import { MemoSheet } from './MemoSheet';
 import { NothingToCheck } from './NothingToCheck';
-import { UNDO_BAR_CLEARANCE, UndoBar } from './UndoBar';
+import { UndoBar, useUndoBarClearance } from './UndoBar';
 import { useChecking } from './useChecking';
 import { useHeldRows } from './useHeldRows';
 import { useSelectedDay } from './useSelectedDay';
@@ -30,6 +31,8 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
   const items = useData((state) => state.items);
   const records = useData((state) => getRecordsOn(state.recordsByDate, date));
   const [showsChecked, setShowsChecked] = useState(false);
+
+  const undoBarClearance = useUndoBarClearance();
 
   const listRef = useScrollReset<ChecklistRow>(date);
   const prepareRowMove = useCallback(
@@ -100,7 +103,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
             onAdd={addItem}
           />
           {checkedCount > 0 && (
-            <View style={styles.aboveUndoBar}>
+            <View style={{ marginBottom: undoBarClearance - SCREEN_PADDING }}>
               <CheckedToggle
                 checkedCount={checkedCount}
                 isExpanded={false}
@@ -121,5 +124,3 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ aboveUndoBar: { marginBottom: UNDO_BAR_CLEARANCE - 24 } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useToday } from '@/app/AppContext';
 import { IconButton } from '@/components/common/Button';
@@ -9,6 +10,8 @@ import { DAY_LABELS } from '@/domain/checklist';
 import { addDays } from '@/domain/dates';
 import { formatLongDate, formatShortDate } from '@/domain/formatting';
 
+const MIN_REGULAR_WIDTH = 360;
+
 interface DayBarProps {
   dayOffset: number;
   onSelect: (dayOffset: number) => void;
@@ -17,6 +20,7 @@ interface DayBarProps {
 
 export function DayBar({ dayOffset, onSelect, onAdd }: DayBarProps): ReactElement {
   const today = useToday();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const segments = DAY_LABELS.map((text, value) => {
     const date = addDays(today, value);
     return {
@@ -33,6 +37,8 @@ export function DayBar({ dayOffset, onSelect, onAdd }: DayBarProps): ReactElemen
         segments={segments}
         value={dayOffset}
         onChange={onSelect}
+        isCompact={isNarrow}
+        minSegmentWidth={isNarrow ? 72 : undefined}
         style={styles.days}
       />
       <IconButton label="New item" glyph="plus" onPress={onAdd} />

@@ -1,11 +1,10 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { screenStyles } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/Section';
 import { VirtualList } from '@/components/common/VirtualList';
 import type { Glyph } from '@/constants/glyph';
-import { SCREEN_PADDING } from '@/constants/layout';
 import type { CheckItem, Slot } from '@/domain/item';
 import { SLOT_LABELS } from '@/domain/timingSummary';
 
@@ -13,7 +12,7 @@ import { CheckedToggle } from './CheckedToggle';
 import type { ChecklistRow } from './checklistRows';
 import { EntryRow } from './EntryRow';
 import { CellMotionContext, MovingCell, useCellMotion } from './MovingCell';
-import { UNDO_BAR_CLEARANCE } from './UndoBar';
+import { useUndoBarClearance } from './UndoBar';
 import type { ToggleEntry } from './useChecking';
 
 const SLOT_GLYPHS: Record<Slot, Glyph> = {
@@ -44,6 +43,7 @@ export function EntryList({
   onOpenMemo,
 }: EntryListProps): ReactElement {
   const [isDragging, setIsDragging] = useState(false);
+  const paddingBottom = useUndoBarClearance();
   const isMoving = useCellMotion(hasHeldRows);
 
   const renderRow = useCallback<ListRenderItem<ChecklistRow>>(
@@ -84,12 +84,8 @@ export function EntryList({
         CellRendererComponent={MovingCell}
         onScrollBeginDrag={() => setIsDragging(true)}
         onScrollEndDrag={() => setIsDragging(false)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[screenStyles.scrollContent, { paddingBottom }]}
       />
     </CellMotionContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: UNDO_BAR_CLEARANCE },
-});

@@ -11,6 +11,7 @@ import Animated, {
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useFontScale } from '@/components/common/useFontScale';
 import { createThemedStyles } from '@/components/theme';
 import { FADE_DURATION_MS, UNDO_DURATION_MS } from '@/constants/animations';
 import { CONTROL_SIZE, RADIUS, SCREEN_PADDING } from '@/constants/layout';
@@ -19,7 +20,9 @@ const BAR_MARGIN = 10;
 const FADE_IN = FadeIn.duration(FADE_DURATION_MS);
 
 /** The space that content needs at its end to scroll clear of the bar. */
-export const UNDO_BAR_CLEARANCE = CONTROL_SIZE + 2 * BAR_MARGIN;
+export function useUndoBarClearance(): number {
+  return CONTROL_SIZE * useFontScale() + 2 * BAR_MARGIN;
+}
 
 interface UndoBarProps {
   title: string;

@@ -51,7 +51,8 @@ export function TimingSection(props: DraftProps): ReactElement {
       <SegmentedControl
         label="Timing type"
         segments={TYPE_SEGMENTS}
-        minSegmentWidth={54}
+        minSegmentWidth={56}
+        isCompact
         value={draft.timingType}
         onChange={(timingType) => onChange({ timingType })}
       />

@@ -40,6 +40,7 @@ export function TitleFields({
         <TextField
           label="Title"
           placeholder="What to check"
+          shortPlaceholder="Title"
           value={draft.title}
           onChangeText={(title) => onChange({ title })}
           hasError={errors.title !== undefined}

@@ -63,7 +63,8 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
         <Section label="Name">
           <TextField
             label="Name"
-            placeholder="Such as Home"
+            placeholder="Home, office, school…"
+            shortPlaceholder="Home"
             value={draft.name}
             onChangeText={(name) => updateValues({ name })}
             hasError={errors.name !== undefined}

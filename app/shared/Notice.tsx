@@ -16,4 +16,4 @@ export function Notice(props: ComponentProps<typeof Banner>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginBottom: ROW_GAP } });
+const styles = StyleSheet.create({ notice: { marginBottom: 2 * ROW_GAP } });

@@ -16,7 +16,7 @@ export function ReminderNotices(): ReactElement {
       {revocation && (
         <Notice
           tone="warning"
-          title="Reminder turned off"
+          title={`${revocation === 'notificationsDenied' ? 'Reminders' : 'Leave-place reminder'} turned off`}
           message={`${BLOCKER_TEXTS[revocation].message} Then turn the reminder on again.`}
           actions={[
             { label: 'Open settings', onPress: links.openSystemSettings },

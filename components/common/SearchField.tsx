@@ -19,6 +19,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
     <TextField
       role="searchbox"
       placeholder={props.label}
+      shortPlaceholder="Search"
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

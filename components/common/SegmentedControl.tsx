@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/components/theme';
@@ -26,6 +26,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** At the default text size. The control scrolls sideways when its segments do not fit. */
   minSegmentWidth?: number;
+  /** Uses smaller text, for segments that have little room. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,14 +36,24 @@ export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
-  minSegmentWidth = 72,
+  minSegmentWidth = 84,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const width = minSegmentWidth * useFontScale();
+  const scrollerRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function revealSelection(): void {
+    const selectedIndex = segments.findIndex((segment) => segment.value === value);
+    scrollerRef.current?.scrollTo({ x: Math.max(selectedIndex - 0.5, 0) * width, animated: false });
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.frame, style]}>
       <ScrollView
+        ref={scrollerRef}
+        onContentSizeChange={revealSelection}
         horizontal
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"
@@ -62,7 +74,7 @@ export function SegmentedControl<Value extends string | number>({
               {segment.glyph && <Icon glyph={segment.glyph} size={20} color={color} />}
               <View style={styles.texts}>
                 <Text
-                  variant={segment.glyph ? 'captionStrong' : 'option'}
+                  variant={isCompact ? 'compactOption' : 'option'}
                   color={color}
                   style={styles.text}
                 >

@@ -5,9 +5,15 @@ import { createThemedStyles, useColors } from '@/components/theme';
 import { CONTROL_SIZE, RADIUS } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
 
+import { useFontScale } from './useFontScale';
+
+const MAX_FULL_PLACEHOLDER_SCALE = 1.3;
+
 interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   /** The accessibility label. */
   label: string;
+  /** Replaces `placeholder` when large text would cut it off. */
+  shortPlaceholder?: string;
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -16,6 +22,8 @@ interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'>
 
 export function TextField({
   label,
+  placeholder,
+  shortPlaceholder = placeholder,
   hasError = false,
   leading,
   trailing,
@@ -32,6 +40,7 @@ export function TextField({
       {leading}
       <TextInput
         aria-label={label}
+        placeholder={useFontScale() > MAX_FULL_PLACEHOLDER_SCALE ? shortPlaceholder : placeholder}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}

@@ -94,6 +94,7 @@ export async function startPreview(): Promise<Preview> {
       const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));
       const page = await browser.newPage({
         viewport: { width: 1200, height: 980 },
+        locale: 'en-GB',
         timezoneId: 'Europe/London',
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...contextOptions,
