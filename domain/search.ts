@@ -1,5 +1,5 @@
 import type { CheckItem, TimingType } from './item';
-import { findSourceIndex, foldText, normalizeText } from './text';
+import { findSourceRange, foldText, normalizeText } from './text';
 
 const EXCERPT_LEAD_LENGTH = 18;
 const EXCERPT_TAIL_LENGTH = 60;
@@ -63,15 +63,11 @@ export function findMemoExcerpt(item: CheckItem, query: string): MemoExcerpt | n
   const matchIndex = memo.indexOf(normalizedQuery);
   if (matchIndex === -1 || title.includes(normalizedQuery)) return null;
 
-  const start = findSourceIndex(item.memo, matchIndex);
-  const remainder = item.memo.slice(start);
-  const matchLength = findSourceIndex(remainder, normalizedQuery.length);
-
-  const tail = [...remainder.slice(matchLength)];
-
+  const [start, end] = findSourceRange(item.memo, matchIndex, matchIndex + normalizedQuery.length);
+  const tail = [...item.memo.slice(end)];
   return {
     before: shortenLead(item.memo.slice(0, start)),
-    match: toSingleLine(remainder.slice(0, matchLength)),
+    match: toSingleLine(item.memo.slice(start, end)),
     after: toSingleLine(tail.slice(0, EXCERPT_TAIL_LENGTH).join('')),
   };
 }

@@ -36,14 +36,29 @@ export function normalizeText(text: string): string {
   return foldText(text).trim();
 }
 
-/** Maps an index in `foldText(text)` back to the index in `text`, by binary search. */
-export function findSourceIndex(text: string, foldedIndex: number): number {
+function getFoldedLength(text: string, end: number): number {
+  return foldText(text.slice(0, end)).length;
+}
+
+/** Returns the length of the longest prefix of `text` that folds to at most `foldedLength`. */
+function findPrefixLength(text: string, foldedLength: number): number {
   let low = 0;
   let high = text.length;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (foldText(text.slice(0, middle)).length <= foldedIndex) low = middle;
+    if (getFoldedLength(text, middle) <= foldedLength) low = middle;
     else high = middle - 1;
   }
   return low;
+}
+
+/** Maps a range of `foldText(text)` to the range of whole characters of `text` that produced it. */
+export function findSourceRange(
+  text: string,
+  foldedStart: number,
+  foldedEnd: number,
+): [start: number, end: number] {
+  const lastCharacterIndex = findPrefixLength(text, foldedEnd - 1);
+  const end = findPrefixLength(text, getFoldedLength(text, lastCharacterIndex + 1));
+  return [findPrefixLength(text, foldedStart), end];
 }
