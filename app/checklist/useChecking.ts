@@ -53,7 +53,7 @@ export function useChecking(
 
   const toggleEntry = useCallback<ToggleEntry>(
     (item, wasChecked, event) => {
-      if (!acceptTap(event)) return;
+      if (!acceptTap(`${date}/${item.id}`, event)) return;
       haptics.playTick();
       onToggle(item.id, wasChecked);
       if (wasChecked) return removeCheck({ item, date });
@@ -68,7 +68,7 @@ export function useChecking(
     toggleEntry,
     undoableCheck: isUndoable ? lastCheck : null,
     undoCheck(event) {
-      if (!lastCheck || !acceptTap(event)) return;
+      if (!lastCheck || !acceptTap('undo', event)) return;
       setLastCheck(null);
       removeCheck(lastCheck);
     },

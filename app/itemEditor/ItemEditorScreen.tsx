@@ -67,7 +67,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
       bottomBar={
         <FormButtons
           canSave={canSave}
-          onSave={() => finishWith(saveItem(id, draft))}
+          onSave={() => void finishWith(saveItem(id, draft))}
           onCancel={() => navigation.goBack()}
         />
       }
@@ -117,7 +117,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
               glyph="trash-can-outline"
               title="Delete item"
               color="danger"
-              onPress={() => deleteAfterConfirmation(item)}
+              onPress={() => void deleteAfterConfirmation(item)}
             />
           )}
         </Section>

@@ -53,7 +53,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
       bottomBar={
         <FormButtons
           canSave={canSave}
-          onSave={() => finishWith(savePlace(toPlace(id, draft)))}
+          onSave={() => void finishWith(savePlace(toPlace(id, draft)))}
           onCancel={() => navigation.goBack()}
         />
       }
@@ -103,7 +103,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
               glyph="trash-can-outline"
               title="Delete place"
               color="danger"
-              onPress={() => deleteAfterConfirmation(place)}
+              onPress={() => void deleteAfterConfirmation(place)}
             />
           )}
         </Section>

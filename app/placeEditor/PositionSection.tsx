@@ -54,7 +54,7 @@ export function PositionSection({
         label="Use current location"
         glyph="crosshairs-gps"
         disabled={isLocating}
-        onPress={locatePhone}
+        onPress={() => void locatePhone()}
       />
       {failure ? (
         <AnnouncedMessage

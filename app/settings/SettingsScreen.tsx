@@ -70,7 +70,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             glyph="trash-can-outline"
             title="Delete all data"
             color="danger"
-            onPress={deleteAfterConfirmations}
+            onPress={() => void deleteAfterConfirmations()}
           />
           <FieldMessage
             tone="info"

@@ -8,7 +8,7 @@ import type { ReminderBlocker } from '@/domain/reminderAccess';
 interface ReminderSwitch {
   isOn: boolean;
   disabled: boolean;
-  onChange: (isOn: boolean) => Promise<void>;
+  onChange: (isOn: boolean) => void;
 }
 
 /** Returns the props of a reminder's `Switch`. It shows on while `enable` prompts, then settles. */
@@ -37,8 +37,6 @@ export function useReminderSwitch(
   return {
     isOn: isStoredOn || isEnabling,
     disabled: isEnabling,
-    async onChange(isOn) {
-      await awaitWrite(isOn ? turnOn() : updateSettings({ [setting]: false }));
-    },
+    onChange: (isOn) => void awaitWrite(isOn ? turnOn() : updateSettings({ [setting]: false })),
   };
 }

@@ -4,14 +4,14 @@ import { UserError } from '@/domain/userError';
 import type { ShortcutHandler, ShortcutTask } from '@/services/shortcutTask';
 
 /** native/OutingIntents.swift runs the task by this name. */
-export const SHORTCUT_TASK_NAME = 'outing-shortcut';
+const TASK_NAME = 'outing-shortcut';
 
 /** Must be called synchronously from the entry file, like `createExpoGeofence`. */
 export function createExpoShortcutTask(): ShortcutTask {
   let currentHandler: ShortcutHandler | undefined;
 
-  TaskManager.defineTask(SHORTCUT_TASK_NAME, async ({ data }) => {
-    if (!currentHandler) throw new Error(`Task "${SHORTCUT_TASK_NAME}" has no handler.`);
+  TaskManager.defineTask(TASK_NAME, async ({ data }) => {
+    if (!currentHandler) throw new Error(`Task "${TASK_NAME}" has no handler.`);
     try {
       return JSON.stringify(await currentHandler(data));
     } catch (error) {
