@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { KeyboardAvoider } from '@/components/common/KeyboardAvoider';
 import { ThemeProvider } from '@/components/theme';
 
 import { AppContext, type AppDependencies } from './AppContext';
@@ -23,7 +24,9 @@ export function App({ services, stores }: AppDependencies): ReactElement {
             <StartupGate>
               <ErrorBoundary FallbackComponent={RenderErrorScreen}>
                 <OverlayProvider>
-                  <Navigator />
+                  <KeyboardAvoider>
+                    <Navigator />
+                  </KeyboardAvoider>
                 </OverlayProvider>
               </ErrorBoundary>
             </StartupGate>

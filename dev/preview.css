@@ -105,3 +105,9 @@
   color: #6ff0b4;
   font-family: monospace;
 }
+
+/* A covered screen keeps its size on a phone. At zero size, a list would mount all of its rows. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -42,6 +42,10 @@ function getFoldedLength(text: string, end: number): number {
 
 /** Returns the length of the longest prefix of `text` that folds to at most `foldedLength`. */
 function findPrefixLength(text: string, foldedLength: number): number {
+  // Folding keeps the length of most text, which makes the search below unnecessary.
+  const isAligned = (end: number): boolean => getFoldedLength(text, end) === end;
+  if (isAligned(foldedLength) && isAligned(foldedLength + 1)) return foldedLength;
+
   let low = 0;
   let high = text.length;
   while (low < high) {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/routes';
@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { Logo } from '@/components/illustrations/Logo';
 import { CONTROL_GAP, SCREEN_PADDING } from '@/constants/layout';
 
-export const ChecklistHeader = memo(function ChecklistHeader({
+export function ChecklistHeader({
   navigation,
 }: Pick<ScreenProps<'Checklist'>, 'navigation'>): ReactElement {
   return (
@@ -37,7 +37,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useData, useDataActions } from '@/app/AppContext';
+import { useData, useDataActions, useToday } from '@/app/AppContext';
 import { useDialogs } from '@/app/overlay/useDialogs';
 import { Notice } from '@/app/shared/Notice';
 import { ReminderNotices } from '@/app/shared/ReminderNotices';
 import { Text } from '@/components/common/Text';
 import { DAY_LABELS } from '@/domain/checklist';
+import { addDays } from '@/domain/dates';
 import { formatLongDate, formatNumber } from '@/domain/formatting';
 
 import { ProgressBar } from './ProgressBar';
 
 interface DaySummaryProps {
   date: string;
-  dayOffset: number;
   checkedCount: number;
   totalCount: number;
 }
 
-function getHeading({ dayOffset, checkedCount, totalCount }: DaySummaryProps): string {
-  if (totalCount === 0) return DAY_LABELS[dayOffset] ?? '';
+function getHeading({ date, checkedCount, totalCount }: DaySummaryProps, today: string): string {
+  if (totalCount === 0)
+    return DAY_LABELS.find((_, dayOffset) => addDays(today, dayOffset) === date) ?? '';
   if (checkedCount === totalCount) return 'All checked';
   return `${formatNumber(totalCount - checkedCount)} to check`;
 }
@@ -42,6 +43,7 @@ function DamageNotice(): ReactElement | null {
 /** The top of the checklist: notices, the date, the remaining count and the progress. */
 export function DaySummary(props: DaySummaryProps): ReactElement {
   const { date, checkedCount, totalCount } = props;
+  const today = useToday();
   return (
     <View>
       <DamageNotice />
@@ -51,7 +53,7 @@ export function DaySummary(props: DaySummaryProps): ReactElement {
           {formatLongDate(date)}
         </Text>
         <Text role="heading" variant="title">
-          {getHeading(props)}
+          {getHeading(props, today)}
         </Text>
         {totalCount > 0 && <ProgressBar checkedCount={checkedCount} totalCount={totalCount} />}
       </View>

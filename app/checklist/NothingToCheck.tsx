@@ -11,17 +11,14 @@ import { formatCount } from '@/domain/formatting';
 import { getRecordsOn } from '@/domain/record';
 
 interface NothingToCheckProps {
-  isToday: boolean;
+  date: string;
   isAllChecked: boolean;
   onAdd: () => void;
 }
 
-export function NothingToCheck({
-  isToday,
-  isAllChecked,
-  onAdd,
-}: NothingToCheckProps): ReactElement {
-  const tomorrow = addDays(useToday(), 1);
+export function NothingToCheck({ date, isAllChecked, onAdd }: NothingToCheckProps): ReactElement {
+  const today = useToday();
+  const tomorrow = addDays(today, 1);
   const hasItems = useData(({ items }) => items.length > 0);
   const tomorrowCount = useData(({ items, recordsByDate }) =>
     countUnchecked(items, getRecordsOn(recordsByDate, tomorrow), tomorrow),
@@ -30,7 +27,7 @@ export function NothingToCheck({
   function getMessage(): string {
     if (!hasItems) return 'Add the things you check before you go out.';
     const status = isAllChecked ? 'You are ready to go.' : 'None of your items fall on this day.';
-    if (!isToday || tomorrowCount === 0) return status;
+    if (date !== today || tomorrowCount === 0) return status;
     return `${status}\nTomorrow has ${formatCount(tomorrowCount, 'item')}.`;
   }
 

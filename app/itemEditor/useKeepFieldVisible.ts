@@ -1,7 +1,7 @@
 import { useRef, type ComponentRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-interface KeepFieldVisible {
+export interface KeepFieldVisible {
   pageProps: { ref: RefObject<ComponentRef<typeof ScrollView> | null>; onLayout: () => void };
   /** For the direct child of the page that contains the field. */
   onSectionLayout: (event: LayoutChangeEvent) => void;

@@ -13,6 +13,7 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { createThemedStyles } from '@/components/theme';
+import { FADE_DURATION_MS } from '@/constants/animations';
 import type { Glyph } from '@/constants/glyph';
 import { RADIUS, SCREEN_PADDING, SHEET_RADIUS } from '@/constants/layout';
 
@@ -37,7 +38,12 @@ export function Sheet({
   const { screenReader } = useServices();
   const headingRef = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
-    if (headingRef.current) screenReader.focus(headingRef.current);
+    // A view cannot take focus while it is still transparent.
+    const timer = setTimeout(
+      () => headingRef.current && screenReader.focus(headingRef.current),
+      FADE_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
   }, [screenReader]);
 
   return (

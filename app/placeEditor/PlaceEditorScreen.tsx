@@ -45,7 +45,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await finishWith(deletePlace(id));
+    if (isConfirmed) await finishWith(() => deletePlace(id));
   }
 
   return (
@@ -53,7 +53,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
       bottomBar={
         <FormButtons
           canSave={canSave}
-          onSave={() => void finishWith(savePlace(toPlace(id, draft)))}
+          onSave={() => void finishWith(() => savePlace(toPlace(id, draft)))}
           onCancel={() => navigation.goBack()}
         />
       }

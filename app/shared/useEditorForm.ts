@@ -12,7 +12,7 @@ interface EditorForm<Values> {
   canSave: boolean;
   updateValues: (changes: Partial<Values>) => void;
   /** Leaves the screen if `write` succeeds. Otherwise reports the error and keeps the values. */
-  finishWith: (write: Promise<void>) => Promise<void>;
+  finishWith: (write: () => Promise<void>) => Promise<void>;
 }
 
 /** Holds and validates an editor's values, and asks before any navigation discards them. */
@@ -56,7 +56,9 @@ export function useEditorForm<Values extends object>(
     updateValues,
     async finishWith(write) {
       setStatus('writing');
-      setStatus((await awaitWrite(write)) ? 'finished' : 'editing');
+      // Lets the disabled Save button appear before a long list is serialized.
+      await new Promise((resolve) => setTimeout(resolve));
+      setStatus((await awaitWrite(write())) ? 'finished' : 'editing');
     },
   };
 }

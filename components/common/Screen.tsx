@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useColors } from '@/components/theme';
@@ -15,11 +15,16 @@ interface ScreenProps extends PropsWithChildren {
   bottomBar?: ReactNode;
 }
 
+/** The padding below a screen. The bottom bar's own padding covers part of the safe area. */
+export function useBottomInset(): number {
+  return Math.max(useSafeAreaInsets().bottom - BOTTOM_BAR_PADDING / 2, 0);
+}
+
 export function Screen({ bottomBar, children }: ScreenProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = Math.max(insets.bottom - BOTTOM_BAR_PADDING / 2, 0);
+  const bottomInset = useBottomInset();
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: bottomInset,
@@ -33,17 +38,10 @@ export function Screen({ bottomBar, children }: ScreenProps): ReactElement {
       end={GRADIENT_END}
       style={styles.fill}
     >
-      {/* Android needs the padding too: an edge-to-edge window does not resize for the keyboard. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
-        style={styles.fill}
-      >
-        <View style={[styles.column, safeArea]}>
-          <View style={styles.fill}>{children}</View>
-          {bottomBar && <View style={styles.bottomBar}>{bottomBar}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      <View style={[styles.column, safeArea]}>
+        <View style={styles.fill}>{children}</View>
+        {bottomBar && <View style={styles.bottomBar}>{bottomBar}</View>}
+      </View>
     </LinearGradient>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 
 import { screenStyles } from './Screen';
+import { useIsFirstRender } from './useIsFirstRender';
 
 export interface VirtualRow {
   key: string;
@@ -11,6 +12,8 @@ export interface VirtualRow {
 
 /** Filtering replaces the rows, so anchoring the scroll position to one of them would jump. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+const NO_ROWS: readonly never[] = [];
 
 function getRowKey(row: VirtualRow): string {
   return row.key;
@@ -33,6 +36,7 @@ export function VirtualList<Row extends VirtualRow>(
       keyboardDismissMode="on-drag"
       contentContainerStyle={screenStyles.scrollContent}
       {...props}
+      data={useIsFirstRender() ? NO_ROWS : props.data}
     />
   );
 }

@@ -55,7 +55,7 @@ function toPendingNotification({ identifier, content }: NotificationRequest): Pe
     id: identifier,
     time: Number(content.data?.time),
     body: content.body ?? '',
-    isExact: content.data?.isExact === true,
+    isExact: Boolean(content.data?.isExact),
   };
 }
 

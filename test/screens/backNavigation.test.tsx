@@ -18,7 +18,8 @@ async function swipeBackOnIos() {
 
 async function dismissDialog() {
   if (Platform.OS === 'android') return pressAndroidBack();
-  await fireEvent(screen.getByText('Discard changes?'), 'accessibilityEscape');
+  const [overlay] = screen.container.queryAll(({ props }) => props.onAccessibilityEscape);
+  await fireEvent(overlay, 'accessibilityEscape');
 }
 
 const goBack = Platform.OS === 'android' ? pressAndroidBack : swipeBackOnIos;
@@ -31,6 +32,7 @@ beforeEach(async () => {
   await tapButton('New item');
   await typeText('Title', 'Unsaved');
   await goBack();
+  await advanceTime();
 });
 
 test('the system’s back gesture asks before discarding changes', () => {
