@@ -40,7 +40,7 @@
 }
 
 .controls {
-  width: min(640px, 100vw - 32px);
+  width: min(700px, 100vw - 32px);
   column-width: 290px;
   column-gap: 24px;
   color: #e6e1ff;
@@ -81,7 +81,7 @@
 }
 
 .controls :is(input, select) {
-  width: 176px;
+  width: 188px;
 }
 
 .controls button {
@@ -110,4 +110,16 @@
 .phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* In a phone-sized window the app fills the window, and the controls follow below it. */
+@media (max-width: 450px) {
+  .preview {
+    padding: 0;
+  }
+
+  .phone {
+    max-height: 100vh;
+    border-radius: 0;
+  }
 }

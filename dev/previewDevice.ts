@@ -31,6 +31,7 @@ function applySettings(settings: PreviewSettings): void {
   clock.timeZone = settings.timeZone;
   clock.is24Hour = settings.clockFormat === '24-hour';
   storage.failsReads = settings.storage === 'reads fail';
+  storage.blocksReads = settings.storage === 'reads hang';
   storage.remainingWrites = settings.storage === 'writes fail' ? 0 : Infinity;
   notifier.isGranted = notifier.grantsPermission = settings.notifications === 'granted';
   notifier.allowsExactAlarms = settings.exactAlarms === 'granted';

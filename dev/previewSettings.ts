@@ -16,7 +16,7 @@ export interface PreviewSettings {
   clockOffsetMs: number;
   timeZone: string;
   clockFormat: '24-hour' | '12-hour';
-  storage: 'working' | 'writes fail' | 'reads fail';
+  storage: 'working' | 'writes fail' | 'reads fail' | 'reads hang';
   notifications: 'granted' | 'denied';
   exactAlarms: 'granted' | 'denied';
   scheduling: 'working' | 'failing';

@@ -1,3 +1,4 @@
+import { POSITION_TIMEOUT_MS } from '@/services/findPosition';
 import type { PreviewPage } from '@/test/browser/previewDriver';
 
 export interface Stage {
@@ -15,6 +16,9 @@ async function captureEmptyStates({ app, capture }: Stage): Promise<void> {
   await app.pressButton('Back');
   await app.pressButton('Settings');
   await capture('settings-empty');
+  await app.selectSetting('Notifications', 'denied');
+  await app.getControl('switch', 'Remind me every day').click();
+  await capture('dialog-notifications-denied');
 }
 
 async function captureChecklist({ app, capture, loadData }: Stage): Promise<void> {
@@ -101,6 +105,10 @@ async function captureItems({ app, capture, loadData }: Stage): Promise<void> {
   await capture('items-swipe');
   await app.phone.getByText('Delete', { exact: true }).first().click();
   await capture('dialog-delete-item');
+  await app.pressButton('Cancel');
+  await app.pressButton(/^Return library books/);
+  await app.getControl('button', 'Delete item').hover();
+  await capture('editor-existing');
 }
 
 async function captureSettings({ app, capture, loadData }: Stage): Promise<void> {
@@ -127,6 +135,11 @@ async function captureSettings({ app, capture, loadData }: Stage): Promise<void>
   await capture('dialog-delete-all-1');
   await app.pressButton('Continue');
   await capture('dialog-delete-all-2');
+  await app.pressButton('Keep my data');
+  await app.pressButton(/^Home/);
+  await capture('place-existing');
+  await app.pressButton('Delete place');
+  await capture('dialog-delete-place');
 }
 
 async function capturePlaceEditor({ app, capture }: Stage): Promise<void> {
@@ -149,6 +162,8 @@ async function capturePlaceEditor({ app, capture }: Stage): Promise<void> {
   await app.selectSetting('Position', 'no answer');
   await app.pressButton('Use current location');
   await capture('place-locating');
+  await app.phone.getByText(/could not be found/).waitFor({ timeout: 2 * POSITION_TIMEOUT_MS });
+  await capture('place-timeout');
 }
 
 async function captureLinks({ app, capture, loadData }: Stage): Promise<void> {
@@ -183,6 +198,11 @@ async function captureErrors({ app, capture, loadData }: Stage): Promise<void> {
   await capture('error-render');
   await app.selectSetting('Storage', 'reads fail');
   await capture('error-read');
+  await app.selectSetting('Storage', 'reads hang');
+  await capture('loading');
+  await app.page.evaluate(() => localStorage.setItem('outing/items', '{"version":2,"data":[]}'));
+  await app.selectSetting('Storage', 'working');
+  await capture('error-newer-format');
 }
 
 /** Each scene starts on a fresh install. */

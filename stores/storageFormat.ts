@@ -14,7 +14,7 @@ const FORMAT_VERSION = 1;
 
 export const KEY_PREFIX = 'outing/';
 export const RECOVERY_KEY_PREFIX = 'outing/recovery/';
-export const RECORDS_KEY_PREFIX = 'outing/records/';
+const RECORDS_KEY_PREFIX = 'outing/records/';
 export const KEYS = {
   items: 'outing/items',
   places: 'outing/places',

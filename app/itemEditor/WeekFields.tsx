@@ -15,7 +15,7 @@ import {
 import type { DraftProps } from './draftProps';
 
 const FIFTH_WEEK_NOTE =
-  'Not every month has a 5th of the day you choose. Those months are skipped.';
+  'Not every month has a 5th. It applies only when that weekday comes five times.';
 
 function WeekdayToggles({ draft: { weekdays }, onChange }: DraftProps): ReactElement {
   return (

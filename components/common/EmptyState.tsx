@@ -2,6 +2,9 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
+
+const MESSAGE_WIDTH = 276;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -16,13 +19,14 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const maxWidth = MESSAGE_WIDTH * useFontScale();
   return (
     <View style={styles.state}>
       {illustration}
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.message}>
+      <Text color="textSecondary" style={[styles.message, { maxWidth }]}>
         {message}
       </Text>
       {children}
@@ -31,7 +35,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 8 },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 12 },
   title: { marginTop: 16, textAlign: 'center' },
-  message: { maxWidth: 276, marginTop: 10, marginBottom: 22, textAlign: 'center' },
+  message: { marginTop: 10, marginBottom: 22, textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/components/theme';
@@ -44,10 +44,11 @@ export function SegmentedControl<Value extends string | number>({
   const width = minSegmentWidth * useFontScale();
   const scrollerRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  function revealSelection(): void {
-    const selectedIndex = segments.findIndex((segment) => segment.value === value);
+  const selectedIndex = segments.findIndex((segment) => segment.value === value);
+  const revealSelection = useCallback(() => {
     scrollerRef.current?.scrollTo({ x: Math.max(selectedIndex - 0.5, 0) * width, animated: false });
-  }
+  }, [selectedIndex, width]);
+  useEffect(revealSelection, [revealSelection]);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.frame, style]}>

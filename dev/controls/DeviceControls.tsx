@@ -42,6 +42,12 @@ function causeRenderError(): void {
   setTimeout(clockStore.getState().refresh);
 }
 
+/** The app reads storage only at launch, so a change that affects reads needs a restart. */
+function restartIfReadsChanged(): void {
+  const { status } = usePreviewProcess.getState().stores.dataStore.getState();
+  if (status !== 'ready' || device.storage.failsReads || device.storage.blocksReads) restartApp();
+}
+
 export function DeviceControls(): ReactElement {
   const timeZone = usePreviewSettings((settings) => settings.timeZone);
   const { date, time } = readClock();
@@ -68,8 +74,8 @@ export function DeviceControls(): ReactElement {
         <SettingSelect
           label="Storage"
           name="storage"
-          options={['working', 'writes fail', 'reads fail']}
-          afterChange={() => device.storage.failsReads && restartApp()}
+          options={['working', 'writes fail', 'reads fail', 'reads hang']}
+          afterChange={restartIfReadsChanged}
         />
       </Group>
       <Group title="Phone">

@@ -9,7 +9,7 @@ import which from 'which';
 import type { PreviewSettings } from '@/dev/previewSettings';
 
 /** The second Tuesday of its month. */
-export const PREVIEW_TIME = '2027-01-12T08:15:00Z';
+const PREVIEW_TIME = '2027-01-12T08:15:00Z';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -7,6 +7,7 @@ export type StringMap = Pick<Map<string, string>, 'get' | 'keys'> & {
 
 export class FakeStorage implements KeyValueStorage {
   failsReads = false;
+  blocksReads = false;
   /** The number of writes that still succeed. Every later one rejects. */
   remainingWrites = Infinity;
   /** Rejects this many writes, then succeeds again. */
@@ -24,6 +25,7 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
+    if (this.blocksReads) await new Promise(() => {});
     if (this.failsReads) throw new Error('Simulated read failure.');
     return keys.map((key) => [key, this.values.get(key) ?? null]);
   }

@@ -9,7 +9,7 @@ const PARTLY_INVALID_ITEMS = [...buildItems('A', 'B'), buildItem({ title: '' })]
 
 test('the splash screen stays until the data has loaded', async () => {
   const device = createDevice();
-  device.storage.getAllKeys = () => new Promise(() => {});
+  device.storage.blocksReads = true;
   const hideSplashScreen = jest.fn();
   await launchApp(device, { hideSplashScreen });
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
