@@ -17,6 +17,7 @@ import { FADE_DURATION_MS } from '@/constants/animations';
 import { OverlayContext, type Overlays } from './OverlayContext';
 
 const SHEET_MARGIN = 12;
+const INPUT_DELAY_MS = 300;
 const FADE_IN = FadeIn.duration(FADE_DURATION_MS);
 
 interface Overlay {
@@ -66,6 +67,13 @@ function OverlayLayer({ id, content, close }: Overlay): ReactElement {
   const { backButton } = useServices();
   useEffect(() => backButton.intercept(close), [backButton, close]);
 
+  // The second tap of a double tap must not answer or dismiss what the first one opened.
+  const [interactiveId, setInteractiveId] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setInteractiveId(id), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+
   const safeArea = {
     paddingTop: insets.top + SHEET_MARGIN,
     paddingBottom: Math.max(insets.bottom, SHEET_MARGIN),
@@ -74,7 +82,7 @@ function OverlayLayer({ id, content, close }: Overlay): ReactElement {
     <Animated.View
       entering={FADE_IN}
       onAccessibilityEscape={close}
-      style={[styles.layer, safeArea]}
+      style={[styles.layer, safeArea, interactiveId !== id && styles.inert]}
     >
       <Pressable aria-hidden focusable={false} onPress={close} style={StyleSheet.absoluteFill} />
       <View key={id} style={styles.slot}>
@@ -94,5 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SHEET_MARGIN,
     backgroundColor: colors.scrim,
   },
+  inert: { pointerEvents: 'box-only' },
   slot: { width: '100%', maxWidth: 480, flexShrink: 1 },
 }));

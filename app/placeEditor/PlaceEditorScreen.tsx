@@ -64,7 +64,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
           <TextField
             label="Name"
             placeholder="Home, office, school…"
-            shortPlaceholder="Home"
+            shortPlaceholder="Name"
             value={draft.name}
             onChangeText={(name) => updateValues({ name })}
             hasError={errors.name !== undefined}

@@ -25,6 +25,7 @@ export function TextButton({ label, onPress }: Action): ReactElement {
 const styles = StyleSheet.create({
   button: {
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',
     justifyContent: 'center',

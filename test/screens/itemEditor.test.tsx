@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
   tap,
+  tapAt,
   tapButton,
   typeText,
 } from '@/test/renderApp';
@@ -217,6 +218,15 @@ describe('leaving', () => {
     await tapButton('Cancel');
     await tapButton('Discard');
     expect(screen.getByText('Nothing to check')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Cancel cannot land on "Discard"', async () => {
+    await openNewItem();
+    await typeText('Title', 'Keys');
+    await tapAt(getControl('button', 'Cancel'), 0);
+    await advanceTime(150);
+    await tapButton('Discard');
+    expect(getDialog().getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('deleting an item with unsaved changes asks only once', async () => {

@@ -93,6 +93,7 @@ describe('deletion', () => {
     await fireEvent(getControl('button', /^Keys/), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
+    await advanceTime();
   });
 
   test('the confirmation names the item', () => {
