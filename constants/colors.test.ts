@@ -32,7 +32,7 @@ const TINTED_BACKGROUNDS = ['backgroundStart', 'backgroundEnd'].map((base) => [
   'surfaceTint',
 ]);
 
-function combine(foregrounds, backgrounds) {
+function createPairs(foregrounds, backgrounds) {
   return foregrounds.flatMap((foreground) => backgrounds.map((layers) => [foreground, layers]));
 }
 
@@ -41,14 +41,14 @@ describe.each([
   ['dark', DARK_COLORS],
 ])('the %s theme', (_theme, colors) => {
   test.each([
-    ...combine(['text', 'textSecondary', 'danger', 'warning'], PLAIN_BACKGROUNDS),
-    ...combine(['text', 'textSecondary'], TINTED_BACKGROUNDS),
-    ...combine(['onPrimary'], [['primary'], ['danger']]),
+    ...createPairs(['text', 'textSecondary', 'danger', 'warning'], PLAIN_BACKGROUNDS),
+    ...createPairs(['text', 'textSecondary'], TINTED_BACKGROUNDS),
+    ...createPairs(['onPrimary'], [['primary'], ['danger']]),
   ])('%s text on %j has a contrast of at least 4.5', (foreground, layers) => {
     expect(getContrast(colors, foreground, layers)).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(combine(['primary', 'starOutline'], PLAIN_BACKGROUNDS))(
+  test.each(createPairs(['primary', 'starOutline'], PLAIN_BACKGROUNDS))(
     'the %s stroke on %j has a contrast of at least 3',
     (foreground, layers) => {
       expect(getContrast(colors, foreground, layers)).toBeGreaterThanOrEqual(3);

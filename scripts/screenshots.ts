@@ -1,7 +1,7 @@
 /** Writes every screen and state to screenshots/<variant>/. Arguments select variants by name. */
 import { startPreview, type Preview, type PreviewOptions } from '@/test/browser/previewDriver';
 
-import { SCENES } from './screenshotScenes';
+import { SCENARIOS } from './screenshotScenarios';
 
 const SETTLE_DELAY_MS = 450;
 
@@ -21,9 +21,9 @@ async function captureVariant(
   variantName: string,
   { dataButton, ...options }: Variant,
 ): Promise<void> {
-  for (const runScene of SCENES) {
+  for (const runScenario of SCENARIOS) {
     const app = await preview.openPage({ deviceScaleFactor: 2, ...options });
-    await runScene({
+    await runScenario({
       app,
       loadData: () => app.pressPreviewButton(dataButton),
       async capture(name) {

@@ -37,34 +37,35 @@ export function generateItems({
   isEveryDay = false,
   seed = 1,
 }: GeneratorOptions): CheckItem[] {
-  const random = createRandom(seed);
-  const pick = <Value>(values: readonly Value[]): Value => values[random(values.length)]!;
-  const pickSome = (values: number[]): number[] =>
-    [...new Set([pick(values), pick(values), pick(values)])].sort();
+  const getRandomInteger = createRandom(seed);
+  const pickValue = <Value>(values: readonly Value[]): Value =>
+    values[getRandomInteger(values.length)]!;
+  const pickSubset = (values: number[]): number[] =>
+    [...new Set([pickValue(values), pickValue(values), pickValue(values)])].sort();
 
   const timingGenerators: (() => Partial<Timing>)[] = [
-    () => ({ timingType: 'date', date: addDays(today, random(14) - 3) }),
-    () => ({ timingType: 'weekly', weekdays: pickSome([0, 1, 2, 3, 4, 5, 6]) }),
+    () => ({ timingType: 'date', date: addDays(today, getRandomInteger(14) - 3) }),
+    () => ({ timingType: 'weekly', weekdays: pickSubset([0, 1, 2, 3, 4, 5, 6]) }),
     () => ({
       timingType: 'weekOfMonth',
-      weekdays: pickSome([0, 1, 2, 3, 4, 5, 6]),
-      weeksOfMonth: pickSome([1, 2, 3, 4, 5]),
+      weekdays: pickSubset([0, 1, 2, 3, 4, 5, 6]),
+      weeksOfMonth: pickSubset([1, 2, 3, 4, 5]),
     }),
-    () => ({ timingType: 'dayOfMonth', dayOfMonth: 1 + random(31) }),
-    () => ({ timingType: 'monthEdge', monthEdge: pick(['start', 'end'] as const) }),
+    () => ({ timingType: 'dayOfMonth', dayOfMonth: 1 + getRandomInteger(31) }),
+    () => ({ timingType: 'monthEdge', monthEdge: pickValue(['start', 'end'] as const) }),
   ];
 
   return Array.from({ length: itemCount }, (_, index) => {
     let memo = '';
-    while (memo.length < memoLength) memo += `${pick(WORDS)} `;
+    while (memo.length < memoLength) memo += `${pickValue(WORDS)} `;
     return buildItem({
-      ...(isEveryDay ? {} : pick(timingGenerators)()),
+      ...(isEveryDay ? {} : pickValue(timingGenerators)()),
       id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
-      title: `${pick(ITEM_ICONS).name} ${pick(WORDS)} ${index}`,
-      slot: pick(SLOTS),
-      iconId: pick(ITEM_ICONS).id,
-      starred: random(5) === 0,
-      colorMark: pick([null, ...COLOR_MARKS]),
+      title: `${pickValue(ITEM_ICONS).name} ${pickValue(WORDS)} ${index}`,
+      slot: pickValue(SLOTS),
+      iconId: pickValue(ITEM_ICONS).id,
+      starred: getRandomInteger(5) === 0,
+      colorMark: pickValue([null, ...COLOR_MARKS]),
       memo: memo.slice(0, memoLength).trim(),
     });
   });

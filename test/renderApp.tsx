@@ -49,7 +49,7 @@ export function switchAwayAndBack(device, changeDevice) {
 }
 
 /** Runs something that happens outside the app, such as a notification tap. */
-export async function trigger(sendEvent) {
+export async function sendExternalEvent(sendEvent) {
   await act(async () => void (await sendEvent()));
   await advanceTime();
 }
@@ -63,13 +63,13 @@ export function tapAt(element, pageY) {
   return fireEvent.press(element, { nativeEvent: { pageY } });
 }
 
-export async function tap(role, name) {
+export async function tapControl(role, name) {
   await tapAt(getControl(role, name), 0);
   await advanceTime();
 }
 
 export function tapButton(name) {
-  return tap('button', name);
+  return tapControl('button', name);
 }
 
 export async function typeText(label, text) {
@@ -105,7 +105,7 @@ export function listEntries() {
 export async function createItem(title, taps = [['radio', 'Every day']], memo = '') {
   await tapButton('New item');
   await typeText('Title', title);
-  for (const [role, name] of taps) await tap(role, name);
+  for (const [role, name] of taps) await tapControl(role, name);
   if (memo) await typeText('Memo', memo);
   await tapButton('Save');
 }

@@ -36,7 +36,6 @@ export const DayChecklist = memo(function DayChecklist({
   const items = useData((state) => state.items);
   const records = useData((state) => getRecordsOn(state.recordsByDate, date));
   const [showsChecked, setShowsChecked] = useState(false);
-
   const undoBarClearance = useUndoBarClearance();
 
   const listRef = useScrollReset<ChecklistRow>(date);

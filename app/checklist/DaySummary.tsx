@@ -19,8 +19,8 @@ interface DaySummaryProps {
 }
 
 function getHeading({ date, checkedCount, totalCount }: DaySummaryProps, today: string): string {
-  if (totalCount === 0)
-    return DAY_LABELS.find((_, dayOffset) => addDays(today, dayOffset) === date) ?? '';
+  const dayLabel = DAY_LABELS.find((_, dayOffset) => addDays(today, dayOffset) === date);
+  if (totalCount === 0) return dayLabel ?? '';
   if (checkedCount === totalCount) return 'All checked';
   return `${formatNumber(totalCount - checkedCount)} to check`;
 }

@@ -11,7 +11,8 @@ import { useFontScale } from '@/components/common/useFontScale';
 import { createThemedStyles } from '@/components/theme';
 import { ROW_GAP } from '@/constants/layout';
 
-const ACTION_WIDTH = 94;
+const LABEL_WIDTH = 46;
+const ACTION_PADDING = 48;
 
 interface SwipeToDeleteProps {
   /** `isOpen` is true from the start of a drag until the row has closed. */
@@ -31,7 +32,7 @@ function DeleteAction({
   onPress: () => void;
 }): ReactElement {
   const styles = useStyles();
-  const width = ACTION_WIDTH * Math.sqrt(useFontScale());
+  const width = LABEL_WIDTH * useFontScale() + ACTION_PADDING;
   // The row is translucent, so the action moves in beside it and is never behind it.
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: translation.get() + width }],
@@ -59,6 +60,7 @@ export function SwipeToDelete({
   const rowRef = useRef<SwipeableMethods>(null);
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   const isOpen = openRowId === rowId;
+  // The list has recycled this row for another item.
   if (openRowId !== null && !isOpen) setOpenRowId(null);
 
   useLayoutEffect(() => {
@@ -90,7 +92,6 @@ export function SwipeToDelete({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginBottom: ROW_GAP },
-
   action: { paddingLeft: ROW_GAP },
   button: {
     flex: 1,

@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       bottomBar={
         <View style={screenStyles.controlRow}>
           <BackButton />
-          <Text variant="secondary" color="textSecondary" style={styles.promise}>
+          <Text variant="secondary" color="textSecondary" style={styles.privacyNote}>
             Everything stays on this phone.
           </Text>
         </View>
@@ -82,4 +82,4 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ promise: { flex: 1, alignSelf: 'center', marginLeft: 6 } });
+const styles = StyleSheet.create({ privacyNote: { flex: 1, alignSelf: 'center', marginLeft: 6 } });

@@ -23,7 +23,7 @@ export function startDailyReminderSync(
   const enqueue = pLimit(1);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function reconcile(): Promise<void> {
+  async function runReconciliation(): Promise<void> {
     const data = dataStore.getState();
     // Without the data, the pending notifications are the best information available.
     if (data.status !== 'ready') return;
@@ -37,7 +37,7 @@ export function startDailyReminderSync(
 
   function flush(): Promise<void> {
     clearTimeout(timer);
-    return enqueue(reconcile);
+    return enqueue(runReconciliation);
   }
 
   function scheduleFlush(): void {

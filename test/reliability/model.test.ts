@@ -103,9 +103,9 @@ const steps = fc.record({
   cachesFailedWrites: fc.boolean(),
 });
 
-async function runStep(world, { action, id, fields, dayOffset, failsWrite, cachesFailedWrites }) {
-  const { device, model } = world;
-  const data = world.process.getData();
+async function runStep(context, { action, id, fields, dayOffset, failsWrite, cachesFailedWrites }) {
+  const { device, model } = context;
+  const data = context.process.getData();
   const day = model.today + dayOffset;
   const lastCheck = model.checks.at(-1);
 
@@ -140,7 +140,7 @@ async function runStep(world, { action, id, fields, dayOffset, failsWrite, cache
     model.advanceDay();
     await leaveAndReturn(device, () => device.clock.setTime(`${DATES[model.today]}T07:00Z`));
   } else {
-    world.process = await launchProcess(device);
+    context.process = await launchProcess(device);
   }
   await waitForSync();
 }
@@ -152,13 +152,13 @@ test.each(Array.from({ length: RUN_COUNT }, (_, index) => index + 1))(
       settings: { dailyReminderOn: true, dailyReminderTime: '08:00' },
     });
     const model = new Model();
-    const world = { device, model, process: await launchProcess(device) };
+    const context = { device, model, process: await launchProcess(device) };
 
     for (const [stepIndex, step] of fc.sample(steps, { seed, numRuns: STEPS_PER_RUN }).entries()) {
-      await runStep(world, step);
+      await runStep(context, step);
       expect({
         stepIndex,
-        memory: describeData(world.process.getData()),
+        memory: describeData(context.process.getData()),
         storage: describeData(decodeAppData(device.storage.values).data),
         reminders: describeReminders(await device.notifier.listPending()),
       }).toEqual({

@@ -10,9 +10,9 @@ import {
   listRowLabels,
   renderApp,
   switchAwayAndBack,
-  tap,
+  tapControl,
   tapButton,
-  trigger,
+  sendExternalEvent,
   typeText,
 } from '@/test/renderApp';
 
@@ -67,7 +67,7 @@ test('4. Day 31', async () => {
 
 test('5. Check and undo', async () => {
   await renderApp({ items: buildItems('Keys', 'Wallet') });
-  await tap('checkbox', 'Keys');
+  await tapControl('checkbox', 'Keys');
   expect(listEntries()).toEqual(['Wallet']);
   await tapButton('Undo');
   expect(listEntries()).toEqual(['Keys', 'Wallet']);
@@ -78,11 +78,11 @@ test('6. Day tabs', async () => {
     items: [buildItem({ title: 'Keys' }), buildItem({ title: 'Bins', weekdays: [3] })],
   });
   expect(listEntries()).toEqual(['Keys']);
-  await tap('radio', /^Tomorrow/);
+  await tapControl('radio', /^Tomorrow/);
   expect(listEntries()).toEqual(['Bins', 'Keys']);
-  await tap('checkbox', 'Bins');
-  await tap('checkbox', 'Keys');
-  await tap('radio', /^Today/);
+  await tapControl('checkbox', 'Bins');
+  await tapControl('checkbox', 'Keys');
+  await tapControl('radio', /^Today/);
   expect(listEntries()).toEqual(['Keys']);
 });
 
@@ -114,16 +114,16 @@ test('9. Search', async () => {
 
 test('10. Daily reminder', async () => {
   const { device } = await renderApp({ items: buildItems('Gas', 'Keys', 'Wallet') });
-  await tap('radio', /^Tomorrow/);
+  await tapControl('radio', /^Tomorrow/);
   await tapButton('Settings');
-  await tap('switch', 'Remind me every day');
+  await tapControl('switch', 'Remind me every day');
   await tapButton(/^Time/);
   await typeText('time picker', '07:01');
 
   device.clock.setTime(`${TODAY}T07:01Z`);
   device.notifier.deliverDueNotifications();
   expect(device.notifier.delivered).toMatchObject([{ body: '3 items to check before you go' }]);
-  await trigger(device.notifier.tapNotification);
+  await sendExternalEvent(device.notifier.tapNotification);
   expect(getControl('radio', /^Today/)).toBeChecked();
 });
 
@@ -131,7 +131,7 @@ test('11. Permission denied', async () => {
   const { device } = await renderApp();
   device.locator.answer = 'denied';
   await tapButton('Settings');
-  await tap('switch', 'Remind me when I leave');
+  await tapControl('switch', 'Remind me when I leave');
   await tapButton('Continue');
   expect(getDialog().getByText('Location access needed')).toBeOnTheScreen();
   await tapButton('Open settings');

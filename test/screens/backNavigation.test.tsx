@@ -3,10 +3,17 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { deviceBackButton } from '@/services/adapters/deviceSystem';
 import { createDevice } from '@/test/process';
-import { advanceTime, getDialog, launchApp, tapButton, trigger, typeText } from '@/test/renderApp';
+import {
+  advanceTime,
+  getDialog,
+  launchApp,
+  tapButton,
+  sendExternalEvent,
+  typeText,
+} from '@/test/renderApp';
 
 function pressAndroidBack() {
-  return trigger(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  return sendExternalEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** A guarded iOS screen cancels the swipe natively, and then reports it. */

@@ -12,10 +12,10 @@ import {
   listRowLabels,
   renderApp,
   switchAwayAndBack,
-  tap,
+  tapControl,
   tapAt,
   tapButton,
-  trigger,
+  sendExternalEvent,
 } from '@/test/renderApp';
 
 const ITEMS = buildItems('A', 'B', 'C');
@@ -50,7 +50,7 @@ describe('layout', () => {
 
   test('checking the last entry shows the all-checked state', async () => {
     await renderApp({ items: [ITEM_A] });
-    await tap('checkbox', 'A');
+    await tapControl('checkbox', 'A');
     expect(screen.getByText('All checked')).toBeOnTheScreen();
     expect(screen.getByText(/Tomorrow has 1 item\./)).toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ describe('ticking', () => {
 
   test('a tick plays a haptic and is announced', async () => {
     const { device } = await renderApp({ items: ITEMS });
-    await tap('checkbox', 'A');
+    await tapControl('checkbox', 'A');
     expect(device.haptics.tickCount).toBe(1);
     expect(device.screenReader.announcements).toEqual(['Checked A. Undo is available.']);
   });
@@ -82,7 +82,7 @@ describe('ticking', () => {
   test('a tick does not re-render the other rows', async () => {
     await renderApp({ items: ITEMS });
     const describeItem = jest.spyOn(describeItemModule, 'describeItem');
-    await tap('checkbox', 'B');
+    await tapControl('checkbox', 'B');
     expect(new Set(describeItem.mock.calls.map(([item]) => item.title))).toEqual(new Set(['B']));
     describeItem.mockRestore();
   });
@@ -111,7 +111,7 @@ describe('ticking', () => {
   test('a failed write shows an error and leaves the entry unchecked', async () => {
     const { device } = await renderApp({ items: ITEMS });
     device.storage.remainingWrites = 0;
-    await tap('checkbox', 'A');
+    await tapControl('checkbox', 'A');
     expect(getDialog().getByText('Could not save')).toBeOnTheScreen();
     await tapButton('OK');
     expect(getControl('checkbox', 'A')).not.toBeChecked();
@@ -120,7 +120,7 @@ describe('ticking', () => {
 
   test('a check by a shortcut action updates the open checklist', async () => {
     const { device } = await renderApp({ items: ITEMS });
-    await trigger(() =>
+    await sendExternalEvent(() =>
       device.shortcutTask.runTask({ action: 'checkItem', titleOrId: 'b', deadline: 9e12 }),
     );
     expect(listEntries()).toEqual(['A', 'C']);
@@ -165,8 +165,8 @@ describe('Undo', () => {
 
   test('deleting the item withdraws the offer', async () => {
     const { getData } = await renderApp({ items: ITEMS });
-    await tap('checkbox', 'A');
-    await trigger(() => getData().deleteItem(ITEM_A.id));
+    await tapControl('checkbox', 'A');
+    await sendExternalEvent(() => getData().deleteItem(ITEM_A.id));
     expect(screen.queryByText('Undo')).toBeNull();
   });
 });
@@ -188,7 +188,7 @@ describe('checked entries', () => {
   test('one can be unchecked', async () => {
     await renderApp({ items: ITEMS, records: [buildRecord(ITEM_A, TODAY)] });
     await tapButton('Show checked (1)');
-    await tap('checkbox', 'A');
+    await tapControl('checkbox', 'A');
     expect(listEntries()).toEqual(['A', 'B', 'C']);
   });
 });
@@ -230,8 +230,8 @@ describe('change of day', () => {
 
   test('an entry checked under Tomorrow is checked under Today after midnight', async () => {
     const { device } = await renderApp({ items: ITEMS });
-    await tap('radio', /^Tomorrow/);
-    await tap('checkbox', 'A');
+    await tapControl('radio', /^Tomorrow/);
+    await tapControl('checkbox', 'A');
     await switchAwayAndBack(device, () => device.clock.setTime(`${TOMORROW}T07:00Z`));
     expect(getControl('radio', /^Today/)).toBeChecked();
     expect(listEntries()).toEqual(['B', 'C']);

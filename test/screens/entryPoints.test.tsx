@@ -13,9 +13,9 @@ import {
   launchApp,
   listEntries,
   switchAwayAndBack,
-  tap,
+  tapControl,
   tapButton,
-  trigger,
+  sendExternalEvent,
   typeText,
 } from '@/test/renderApp';
 
@@ -23,7 +23,7 @@ jest.mock('expo-linking', () => jest.requireActual('@/test/mocks/expoLinking'));
 jest.mock('expo-quick-actions', () => jest.requireActual('@/test/mocks/expoQuickActions'));
 jest.mock('expo', () => jest.requireActual('@/test/mocks/expoQuickActions').mockExpoModule());
 
-function launch() {
+function launchWithAdapters() {
   const device = createDevice({
     items: [...buildItems('Keys', 'Wallet'), buildItem({ title: 'Bins', weekdays: [3] })],
   });
@@ -45,39 +45,39 @@ describe.each([
 ])('a %s', (_name, openDestination) => {
   test.each(Object.keys(EXPECTATIONS))('opens "%s" from a cold start', async (destination) => {
     openDestination(destination);
-    await launch();
+    await launchWithAdapters();
     EXPECTATIONS[destination]();
   });
 
   test.each(Object.keys(EXPECTATIONS))('opens "%s" from another screen', async (destination) => {
-    await launch();
-    await tap('radio', /^Tomorrow/);
+    await launchWithAdapters();
+    await tapControl('radio', /^Tomorrow/);
     await tapButton('Settings');
-    await trigger(() => openDestination(destination));
+    await sendExternalEvent(() => openDestination(destination));
     EXPECTATIONS[destination]();
   });
 
   test('leaves the checklist behind its screen', async () => {
-    await launch();
+    await launchWithAdapters();
     await tapButton('Settings');
-    await trigger(() => openDestination('search'));
+    await sendExternalEvent(() => openDestination('search'));
     await tapButton('Back');
     expect(listEntries()).toEqual(['Keys', 'Wallet']);
   });
 
   test('is not repeated by a later foreground', async () => {
     openDestination('add');
-    const { device } = await launch();
+    const { device } = await launchWithAdapters();
     await tapButton('Cancel');
     await switchAwayAndBack(device);
     expect(listEntries()).toEqual(['Keys', 'Wallet']);
   });
 
   test('is not repeated when the UI mounts again', async () => {
-    await launch();
-    await trigger(() => openDestination('add'));
+    await launchWithAdapters();
+    await sendExternalEvent(() => openDestination('add'));
     await screen.unmount();
-    await launch();
+    await launchWithAdapters();
     expect(listEntries()).toEqual(['Keys', 'Wallet']);
   });
 });
@@ -88,10 +88,10 @@ describe.each([
   ['a notification tap', (device) => device.notifier.tapNotification()],
 ])('%s during an unsaved edit', (_name, openToday) => {
   beforeEach(async () => {
-    const { device } = await launch();
+    const { device } = await launchWithAdapters();
     await tapButton('New item');
     await typeText('Title', 'Unsaved');
-    await trigger(() => openToday(device));
+    await sendExternalEvent(() => openToday(device));
   });
 
   test('keeps the edit if the user says so', async () => {
@@ -106,14 +106,14 @@ describe.each([
 });
 
 test('the quick actions are registered in the foreground', async () => {
-  const { device } = await launch();
+  const { device } = await launchWithAdapters();
   expect(device.quickActions.isRegistered).toBe(true);
 });
 
 describe('action links', () => {
   function launchWithLink(link) {
     linkingState.openUrl(link);
-    return launch();
+    return launchWithAdapters();
   }
 
   test('count shows the number in a sheet', async () => {

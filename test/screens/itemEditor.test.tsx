@@ -11,7 +11,7 @@ import {
   listEntries,
   renderApp,
   restartApp,
-  tap,
+  tapControl,
   tapAt,
   tapButton,
   typeText,
@@ -25,7 +25,7 @@ async function openNewItem(options) {
 
 async function fillValidItem() {
   await typeText('Title', 'Keys');
-  await tap('radio', 'Every day');
+  await tapControl('radio', 'Every day');
 }
 
 describe('a new item', () => {
@@ -43,9 +43,9 @@ describe('a new item', () => {
 
   test('has the date that was selected on the checklist', async () => {
     await renderApp();
-    await tap('radio', /^Day after/);
+    await tapControl('radio', /^Day after/);
     await tapButton('New item');
-    await tap('radio', 'Date');
+    await tapControl('radio', 'Date');
     expect(getControl('button', 'Date, Thu 14 Jan 2027')).toBeOnTheScreen();
   });
 });
@@ -53,7 +53,7 @@ describe('a new item', () => {
 describe('timing', () => {
   test('a preset selects its weekdays', async () => {
     await openNewItem();
-    await tap('radio', 'Weekends');
+    await tapControl('radio', 'Weekends');
     const checkedDays = screen.getAllByRole('checkbox', { checked: true });
     expect(checkedDays.map(({ props }) => props.accessibilityLabel)).toEqual([
       'Sunday',
@@ -63,9 +63,9 @@ describe('timing', () => {
 
   test('switching type keeps what was entered', async () => {
     await openNewItem();
-    await tap('checkbox', 'Friday');
-    await tap('radio', 'Date');
-    await tap('radio', 'Weekly');
+    await tapControl('checkbox', 'Friday');
+    await tapControl('radio', 'Date');
+    await tapControl('radio', 'Weekly');
     expect(getControl('checkbox', 'Friday')).toBeChecked();
   });
 
@@ -83,8 +83,8 @@ describe('timing', () => {
 
   test('the card shows the summary and the next four dates', async () => {
     await openNewItem();
-    await tap('radio', 'Week of month');
-    for (const name of ['2nd week', '4th week', 'Tuesday']) await tap('checkbox', name);
+    await tapControl('radio', 'Week of month');
+    for (const name of ['2nd week', '4th week', 'Tuesday']) await tapControl('checkbox', name);
     expect(screen.getByText('2nd & 4th Tue · All day')).toBeOnTheScreen();
     expect(screen.getAllByText(/^\d+ \w{3}$/).map(({ children }) => children[0])).toEqual([
       '12 Jan',
@@ -96,7 +96,7 @@ describe('timing', () => {
 
   test('the card says when the date has passed', async () => {
     await openNewItem();
-    await tap('radio', 'Date');
+    await tapControl('radio', 'Date');
     await tapButton(/^Date,/);
     await typeText('date picker', '2027-01-11');
     expect(screen.getByText('This date has passed.')).toBeOnTheScreen();
@@ -104,8 +104,8 @@ describe('timing', () => {
 
   test('the card says when the item is inactive', async () => {
     await openNewItem();
-    await tap('radio', 'Every day');
-    await tap('switch', 'Active');
+    await tapControl('radio', 'Every day');
+    await tapControl('switch', 'Active');
     expect(screen.getByText(/This item is inactive/)).toBeOnTheScreen();
   });
 
@@ -115,23 +115,23 @@ describe('timing', () => {
     ['31st', 'Skipped in Feb, Apr, Jun, Sep and Nov.'],
   ])('the %s warns with the skipped months', async (day, warning) => {
     await openNewItem();
-    await tap('radio', 'Day of month');
-    await tap('radio', day);
+    await tapControl('radio', 'Day of month');
+    await tapControl('radio', day);
     expect(screen.getByText(warning)).toBeOnTheScreen();
   });
 
   test('"Use month end instead" switches the rule', async () => {
     await openNewItem();
-    await tap('radio', 'Day of month');
-    await tap('radio', '31st');
+    await tapControl('radio', 'Day of month');
+    await tapControl('radio', '31st');
     await tapButton('Use month end instead');
     expect(screen.getByText('Last day of the month · All day')).toBeOnTheScreen();
   });
 
   test('week 5 explains that not every month has one', async () => {
     await openNewItem();
-    await tap('radio', 'Week of month');
-    await tap('checkbox', '5th week');
+    await tapControl('radio', 'Week of month');
+    await tapControl('checkbox', '5th week');
     expect(screen.getByText(/Not every month has a 5th/)).toBeOnTheScreen();
   });
 
@@ -254,7 +254,7 @@ describe('icon picker', () => {
 
   test('a tap selects the icon and returns to the unsaved input', async () => {
     await typeText('Search icons', 'garbage');
-    await tap('radio', 'Bin');
+    await tapControl('radio', 'Bin');
     expect(getControl('button', 'Icon: Bin')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Unsaved');
   });

@@ -8,7 +8,7 @@ import {
   getDialog,
   listRowLabels,
   renderApp,
-  tap,
+  tapControl,
   tapButton,
   typeText,
 } from '@/test/renderApp';
@@ -69,7 +69,7 @@ describe('search and filter', () => {
   });
 
   test('the search applies together with the chip', async () => {
-    await tap('radio', 'Weekly');
+    await tapControl('radio', 'Weekly');
     await typeText('Search items', 'p');
     expect(listTitles()).toEqual(['Keys']);
   });
@@ -80,7 +80,7 @@ describe('search and filter', () => {
   });
 
   test('"No matches" offers to clear the search and the filter', async () => {
-    await tap('radio', 'Date');
+    await tapControl('radio', 'Date');
     await typeText('Search items', 'keys');
     expect(screen.getByText('No matches')).toBeOnTheScreen();
     await tapButton('Clear search and filter');

@@ -8,7 +8,7 @@ import {
   getControl,
   getDialog,
   renderApp,
-  tap,
+  tapControl,
   tapButton,
   typeText,
 } from '@/test/renderApp';
@@ -51,7 +51,7 @@ describe('a new place', () => {
 
   test('is saved with its name, position and radius', async () => {
     await tapButton('Use current location');
-    await tap('radio', '500 m');
+    await tapControl('radio', '500 m');
     await tapButton('Save');
     expect(getData().places).toEqual([buildPlace({ id: expect.any(String), radiusM: 500 })]);
   });
@@ -79,7 +79,7 @@ describe('a new place', () => {
     locator.position = { ...GREENWICH, accuracyM: 340 };
     await tapButton('Use current location');
     expect(screen.getByText(/too imprecise for a 200 m radius/)).toBeOnTheScreen();
-    await tap('radio', '500 m');
+    await tapControl('radio', '500 m');
     expect(getControl('button', 'Save')).toBeEnabled();
   });
 
@@ -97,7 +97,7 @@ describe('an existing place', () => {
   });
 
   test('can be edited', async () => {
-    await tap('radio', '100 m');
+    await tapControl('radio', '100 m');
     await tapButton('Save');
     expect(getControl('button', 'Home, 100 m radius')).toBeOnTheScreen();
   });

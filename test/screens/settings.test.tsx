@@ -7,9 +7,9 @@ import {
   renderApp,
   restartApp,
   switchAwayAndBack,
-  tap,
+  tapControl,
   tapButton,
-  trigger,
+  sendExternalEvent,
   typeText,
 } from '@/test/renderApp';
 
@@ -55,7 +55,7 @@ describe('daily reminder', () => {
   test('a missing exact-alarm permission is offered, and granting it reschedules', async () => {
     const { device } = await openSettings();
     device.notifier.allowsExactAlarms = false;
-    await tap('switch', DAILY);
+    await tapControl('switch', DAILY);
     await tapButton('Allow on-time reminders');
     expect(screen.queryByText('The reminder may be late')).toBeNull();
     expect([...device.notifier.pending.values()].filter(({ isExact }) => isExact)).toHaveLength(60);
@@ -64,7 +64,7 @@ describe('daily reminder', () => {
   test('a scheduling failure is shown until a retry succeeds', async () => {
     const { device } = await openSettings();
     device.notifier.failsScheduling = true;
-    await tap('switch', DAILY);
+    await tapControl('switch', DAILY);
     expect(screen.getByText('Daily reminder not updated')).toBeOnTheScreen();
     device.notifier.failsScheduling = false;
     await tapButton('Try again');
@@ -75,21 +75,21 @@ describe('daily reminder', () => {
 describe('leave-place reminder', () => {
   test('the location request is explained before any location prompt', async () => {
     const { device } = await openSettings();
-    await tap('switch', LEAVE);
+    await tapControl('switch', LEAVE);
     expect(getDialog().getByText('Allow location all the time')).toBeOnTheScreen();
     expect(device.locator.prompts).toEqual([]);
   });
 
   test('declining the explanation leaves the toggle off', async () => {
     await openSettings();
-    await tap('switch', LEAVE);
+    await tapControl('switch', LEAVE);
     await tapButton('Not now');
     expect(readSwitches()).toEqual([false, false]);
   });
 
   test('granting foreground and then background location registers the places', async () => {
     const { device } = await openSettings({ places: [buildPlace()] });
-    await tap('switch', LEAVE);
+    await tapControl('switch', LEAVE);
     await tapButton('Continue');
     expect(device.locator.prompts).toEqual(['foreground', 'background']);
     expect(device.geofence.places).toEqual([buildPlace()]);
@@ -101,7 +101,7 @@ describe('leave-place reminder', () => {
   ])('%s location is not enough', async (answer, expectedTitle) => {
     const { device, getData } = await openSettings();
     device.locator.answer = answer;
-    await tap('switch', LEAVE);
+    await tapControl('switch', LEAVE);
     await tapButton('Continue');
     expect(getDialog().getByText(expectedTitle)).toBeOnTheScreen();
     expect(getData().settings.leaveReminderOn).toBe(false);
@@ -118,7 +118,7 @@ describe('leave-place reminder', () => {
       'a refused registration',
       (device) => switchAwayAndBack(device, () => (device.geofence.failsRegistration = true)),
     ],
-    ['a later monitoring error', (device) => trigger(device.geofence.emitError)],
+    ['a later monitoring error', (device) => sendExternalEvent(device.geofence.emitError)],
   ])('%s is shown', async (_name, causeFailure) => {
     const { device } = await openSettings(BOTH_ON);
     await causeFailure(device);
@@ -130,7 +130,7 @@ describe('leave-place reminder', () => {
       buildPlace({ name: `Place ${index}` }),
     );
     await openSettings({ places: [...enabledPlaces, buildPlace({ name: 'Gym', enabled: false })] });
-    await tap('switch', 'Gym');
+    await tapControl('switch', 'Gym');
     expect(getDialog().getByText(/Up to 20 places can be on at once/)).toBeOnTheScreen();
     await tapButton('OK');
     expect(getControl('switch', 'Gym')).not.toBeChecked();
@@ -141,7 +141,7 @@ describe('permissions', () => {
   test.each([DAILY, LEAVE])('denying notifications reverts "%s" and explains why', async (name) => {
     const { device } = await openSettings();
     device.notifier.grantsPermission = false;
-    await tap('switch', name);
+    await tapControl('switch', name);
     expect(getDialog().getByText('Notifications are off')).toBeOnTheScreen();
     await tapButton('Not now');
     expect(readSwitches()).toEqual([false, false]);

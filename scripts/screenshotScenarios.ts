@@ -1,14 +1,14 @@
 import { POSITION_TIMEOUT_MS } from '@/services/findPosition';
 import type { PreviewPage } from '@/test/browser/previewDriver';
 
-export interface Stage {
+export interface CaptureContext {
   app: PreviewPage;
   capture: (name: string) => Promise<void>;
   /** Loads the sample data of the variant that is being captured. */
   loadData: () => Promise<void>;
 }
 
-async function captureEmptyStates({ app, capture }: Stage): Promise<void> {
+async function captureEmptyStates({ app, capture }: CaptureContext): Promise<void> {
   await app.getControl('button', 'Add item').waitFor();
   await capture('checklist-empty');
   await app.pressButton('Items');
@@ -21,7 +21,7 @@ async function captureEmptyStates({ app, capture }: Stage): Promise<void> {
   await capture('dialog-notifications-denied');
 }
 
-async function captureChecklist({ app, capture, loadData }: Stage): Promise<void> {
+async function captureChecklist({ app, capture, loadData }: CaptureContext): Promise<void> {
   await loadData();
   await capture('checklist');
   await app.pressButton(/^Memo for House keys/);
@@ -51,7 +51,7 @@ async function captureChecklist({ app, capture, loadData }: Stage): Promise<void
   await capture('checklist-checked-list');
 }
 
-async function captureItemEditor({ app, capture }: Stage): Promise<void> {
+async function captureItemEditor({ app, capture }: CaptureContext): Promise<void> {
   await app.pressButton('New item');
   await capture('editor-new');
   await app.getControl('textbox', 'Title').fill('  ');
@@ -92,7 +92,7 @@ async function captureItemEditor({ app, capture }: Stage): Promise<void> {
   await capture('dialog-discard');
 }
 
-async function captureItems({ app, capture, loadData }: Stage): Promise<void> {
+async function captureItems({ app, capture, loadData }: CaptureContext): Promise<void> {
   await loadData();
   await app.pressButton('Items');
   await capture('items');
@@ -111,7 +111,7 @@ async function captureItems({ app, capture, loadData }: Stage): Promise<void> {
   await capture('editor-existing');
 }
 
-async function captureSettings({ app, capture, loadData }: Stage): Promise<void> {
+async function captureSettings({ app, capture, loadData }: CaptureContext): Promise<void> {
   await loadData();
   await app.pressButton('Settings');
   await app.getControl('switch', 'Remind me every day').click();
@@ -142,7 +142,7 @@ async function captureSettings({ app, capture, loadData }: Stage): Promise<void>
   await capture('dialog-delete-place');
 }
 
-async function capturePlaceEditor({ app, capture }: Stage): Promise<void> {
+async function capturePlaceEditor({ app, capture }: CaptureContext): Promise<void> {
   await app.pressButton('Settings');
   await app.pressButton('Add place');
   await capture('place-new');
@@ -166,7 +166,7 @@ async function capturePlaceEditor({ app, capture }: Stage): Promise<void> {
   await capture('place-timeout');
 }
 
-async function captureLinks({ app, capture, loadData }: Stage): Promise<void> {
+async function captureLinks({ app, capture, loadData }: CaptureContext): Promise<void> {
   await loadData();
   await app.pressPreviewButton('outing://count?day=0');
   await capture('link-count');
@@ -180,7 +180,7 @@ async function captureLinks({ app, capture, loadData }: Stage): Promise<void> {
   await capture('link-error');
 }
 
-async function captureErrors({ app, capture, loadData }: Stage): Promise<void> {
+async function captureErrors({ app, capture, loadData }: CaptureContext): Promise<void> {
   await loadData();
   await app.selectSetting('Storage', 'writes fail');
   await app.getControl('checkbox', /^House keys/).click();
@@ -205,8 +205,8 @@ async function captureErrors({ app, capture, loadData }: Stage): Promise<void> {
   await capture('error-newer-format');
 }
 
-/** Each scene starts on a fresh install. */
-export const SCENES = [
+/** Each scenario starts on a fresh install. */
+export const SCENARIOS = [
   captureEmptyStates,
   captureChecklist,
   captureItemEditor,
