@@ -70,9 +70,9 @@ export function formatOrdinal(value: number): string {
 }
 
 /** "Mon, Wed & Fri" */
-export function formatList(words: readonly string[], conjunction: '&' | 'and'): string {
+export function formatList(words: readonly string[]): string {
   if (words.length < 2) return words.join('');
-  return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
+  return `${words.slice(0, -1).join(', ')} & ${words.at(-1)}`;
 }
 
 /** "1,000", for a non-negative integer. */

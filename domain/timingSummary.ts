@@ -47,12 +47,12 @@ export function findWeekdayPreset(weekdays: readonly number[]): WeekdayPreset | 
 
 function describeWeekdays(weekdays: readonly number[]): string {
   const selected = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
-  return formatList(selected.map(formatShortWeekday), '&');
+  return formatList(selected.map(formatShortWeekday));
 }
 
 function describeWeeks(weeksOfMonth: readonly number[]): string {
   const selected = WEEKS_OF_MONTH.filter((week) => weeksOfMonth.includes(week));
-  return formatList(selected.map(formatOrdinal), '&');
+  return formatList(selected.map(formatOrdinal));
 }
 
 function describeRule(timing: Timing): string {

@@ -1,6 +1,7 @@
-import { buildChecklist, countUnchecked, type ChecklistEntry } from '@/domain/checklist';
+import { buildChecklist, type ChecklistEntry } from '@/domain/checklist';
 import { getRecordsOn } from '@/domain/record';
 import { findEntryToCheck, resolveDayOffset } from '@/domain/shortcuts';
+import { countUncheckedOn } from '@/stores/appData';
 import type { Stores } from '@/stores/stores';
 
 /** The shortcut actions of both the App Intents and the links. The data store must be loaded. */
@@ -34,8 +35,7 @@ export function createShortcutActions({ dataStore, clockStore }: Stores): Shortc
   return {
     getUncheckedCount(dayOffset) {
       const date = getDate(dayOffset);
-      const { items, recordsByDate } = dataStore.getState();
-      return countUnchecked(items, getRecordsOn(recordsByDate, date), date);
+      return countUncheckedOn(dataStore.getState(), date);
     },
 
     getChecklist: (dayOffset) =>

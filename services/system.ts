@@ -1,3 +1,4 @@
+import type { ComponentRef } from 'react';
 import type { View } from 'react-native';
 
 import type { Unsubscribe } from './unsubscribe';
@@ -9,7 +10,7 @@ export interface Lifecycle {
 
 export interface ScreenReader {
   announce(message: string): void;
-  focus(view: React.ComponentRef<typeof View>): void;
+  focus(view: ComponentRef<typeof View>): void;
 }
 
 export interface Haptics {

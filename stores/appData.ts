@@ -1,6 +1,7 @@
+import { countUnchecked } from '@/domain/checklist';
 import type { CheckItem } from '@/domain/item';
 import type { Place } from '@/domain/place';
-import type { RecordsByDate } from '@/domain/record';
+import { getRecordsOn, type RecordsByDate } from '@/domain/record';
 import type { RegionState } from '@/domain/regionState';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
@@ -24,3 +25,7 @@ export const EMPTY_DATA: AppData = {
   settings: DEFAULT_SETTINGS,
   hasUnreportedDamage: false,
 };
+
+export function countUncheckedOn({ items, recordsByDate }: AppData, date: string): number {
+  return countUnchecked(items, getRecordsOn(recordsByDate, date), date);
+}

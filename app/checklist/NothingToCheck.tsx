@@ -5,10 +5,9 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ClosedDoor } from '@/components/illustrations/ClosedDoor';
 import { OpenDoor } from '@/components/illustrations/OpenDoor';
-import { countUnchecked } from '@/domain/checklist';
 import { addDays } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import { getRecordsOn } from '@/domain/record';
+import { countUncheckedOn } from '@/stores/appData';
 
 interface NothingToCheckProps {
   date: string;
@@ -20,9 +19,7 @@ export function NothingToCheck({ date, isAllChecked, onAdd }: NothingToCheckProp
   const today = useToday();
   const tomorrow = addDays(today, 1);
   const hasItems = useData(({ items }) => items.length > 0);
-  const tomorrowCount = useData(({ items, recordsByDate }) =>
-    countUnchecked(items, getRecordsOn(recordsByDate, tomorrow), tomorrow),
-  );
+  const tomorrowCount = useData((state) => countUncheckedOn(state, tomorrow));
 
   function getMessage(): string {
     if (!hasItems) return 'Add the things you check before you go out.';

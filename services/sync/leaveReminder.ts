@@ -1,8 +1,6 @@
 import pLimit from 'p-limit';
 
-import { countUnchecked } from '@/domain/checklist';
 import type { Place } from '@/domain/place';
-import { getRecordsOn } from '@/domain/record';
 import {
   getRegionState,
   serializeGeometry,
@@ -14,6 +12,7 @@ import { toLocalDateTime } from '@/domain/timeZones';
 import type { RegionHandler } from '@/services/geofence';
 import type { CoreServices } from '@/services/services';
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
+import { countUncheckedOn } from '@/stores/appData';
 import type { Stores } from '@/stores/stores';
 
 import { listMonitoredPlaces } from './geofenceSync';
@@ -36,14 +35,14 @@ export function startLeaveReminder(
 
   async function handleExit(place: Place, state: RegionState): Promise<void> {
     if (state.insideGeometry === null) return;
-    const { items, recordsByDate, saveRegionState } = dataStore.getState();
+    const { saveRegionState } = dataStore.getState();
     const timestamp = clock.getTimestamp();
     const outsideState = { ...state, insideGeometry: null };
     if (!shouldNotifyOnExit(state, place, timestamp)) return saveRegionState(outsideState);
 
     const { date } = toLocalDateTime(timestamp, clock.getTimeZone());
-    const body = formatReminderBody(countUnchecked(items, getRecordsOn(recordsByDate, date), date));
-    // Notify first, so that a failed write cannot cost the reminder.
+    const body = formatReminderBody(countUncheckedOn(dataStore.getState(), date));
+    // The notification comes first, so that a failed write does not prevent it.
     try {
       await notifier.schedule(`leave-${place.id}`, null, body);
     } finally {
