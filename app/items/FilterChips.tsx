@@ -23,7 +23,7 @@ export const FilterChips = memo(function FilterChips({
       aria-label="Filter"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {[null, ...TIMING_TYPES].map((timingType) => (
@@ -41,6 +41,6 @@ export const FilterChips = memo(function FilterChips({
 });
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SCREEN_PADDING },
+  scrollView: { marginHorizontal: -SCREEN_PADDING },
   chips: { gap: ROW_GAP, paddingHorizontal: SCREEN_PADDING },
 });

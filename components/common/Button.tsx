@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'outline' | 'danger' | 'dangerOutline';
+type ButtonVariant = 'primary' | 'outline' | 'danger';
 
 interface ButtonProps {
   label: string;
@@ -25,7 +25,6 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onPrimary',
   outline: 'text',
   danger: 'onPrimary',
-  dangerOutline: 'danger',
 };
 
 export function Button({ variant = 'outline', glyph, style, ...props }: ButtonProps): ReactElement {
@@ -70,5 +69,4 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   outline: { borderColor: colors.border },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
-  dangerOutline: { borderColor: colors.danger },
 }));

@@ -12,10 +12,9 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   const flexBasis = MIN_BUTTON_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        (button) => button && <View style={[styles.cell, { flexBasis }]}>{button}</View>,
-      )}
+      {Children.map(children, (button) => (
+        <View style={[styles.cell, { flexBasis }]}>{button}</View>
+      ))}
     </View>
   );
 }

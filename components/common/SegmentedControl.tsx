@@ -42,18 +42,21 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const width = minSegmentWidth * useFontScale();
-  const scrollerRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
   const revealSelection = useCallback(() => {
-    scrollerRef.current?.scrollTo({ x: Math.max(selectedIndex - 0.5, 0) * width, animated: false });
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedIndex - 0.5, 0) * width,
+      animated: false,
+    });
   }, [selectedIndex, width]);
   useEffect(revealSelection, [revealSelection]);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.frame, style]}>
       <ScrollView
-        ref={scrollerRef}
+        ref={scrollViewRef}
         onContentSizeChange={revealSelection}
         horizontal
         alwaysBounceHorizontal={false}

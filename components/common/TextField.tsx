@@ -34,13 +34,14 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const hasLargeText = useFontScale() > MAX_FULL_PLACEHOLDER_SCALE;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {leading}
       <TextInput
         aria-label={label}
-        placeholder={useFontScale() > MAX_FULL_PLACEHOLDER_SCALE ? shortPlaceholder : placeholder}
+        placeholder={hasLargeText ? shortPlaceholder : placeholder}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}

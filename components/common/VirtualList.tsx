@@ -27,6 +27,7 @@ function getRowType(row: VirtualRow): string {
 export function VirtualList<Row extends VirtualRow>(
   props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> },
 ): ReactElement {
+  const isFirstRender = useIsFirstRender();
   return (
     <FlashList
       keyExtractor={getRowKey}
@@ -36,7 +37,7 @@ export function VirtualList<Row extends VirtualRow>(
       keyboardDismissMode="on-drag"
       contentContainerStyle={screenStyles.scrollContent}
       {...props}
-      data={useIsFirstRender() ? NO_ROWS : props.data}
+      data={isFirstRender ? NO_ROWS : props.data}
     />
   );
 }
