@@ -21,3 +21,24 @@ test('the position is read at high accuracy', async () => {
     accuracyM: 10,
   });
 });
+
+describe('requests', () => {
+  beforeEach(async () => {
+    Object.assign(locationState, { hasForeground: false, hasBackground: false, isPrecise: true });
+    await expoLocator.requestForegroundPermission();
+  });
+
+  test('the foreground request does not ask for background location', async () => {
+    expect(await expoLocator.getPermission()).toBe('foreground');
+  });
+
+  test('the background request extends the foreground permission', async () => {
+    await expoLocator.requestBackgroundPermission();
+    expect(await expoLocator.getPermission()).toBe('always');
+  });
+});
+
+test('location services that are off are reported', async () => {
+  locationState.hasServices = false;
+  expect(await expoLocator.hasServicesEnabled()).toBe(false);
+});

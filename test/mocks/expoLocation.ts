@@ -7,7 +7,12 @@ export const Accuracy = { Balanced: 3, High: 4 };
 export const GeofencingEventType = { Enter: 1, Exit: 2 };
 export const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 
-export const locationState = { hasForeground: false, hasBackground: false, isPrecise: true };
+export const locationState = {
+  hasForeground: false,
+  hasBackground: false,
+  isPrecise: true,
+  hasServices: true,
+};
 
 export async function getForegroundPermissionsAsync() {
   const { hasForeground, isPrecise } = locationState;
@@ -20,6 +25,18 @@ export async function getForegroundPermissionsAsync() {
 
 export async function getBackgroundPermissionsAsync() {
   return { granted: locationState.hasBackground };
+}
+
+export async function requestForegroundPermissionsAsync() {
+  locationState.hasForeground = true;
+}
+
+export async function requestBackgroundPermissionsAsync() {
+  locationState.hasBackground = locationState.hasForeground;
+}
+
+export async function hasServicesEnabledAsync() {
+  return locationState.hasServices;
 }
 
 export async function getCurrentPositionAsync({ accuracy = Accuracy.Balanced } = {}) {

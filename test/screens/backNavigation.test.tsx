@@ -46,8 +46,11 @@ test('the system’s back gesture asks before discarding changes', () => {
   expect(getDialog().getByText('Discard changes?')).toBeOnTheScreen();
 });
 
-test('the dialog takes focus and hides the screen behind it from screen readers', () => {
+test('the dialog takes focus', () => {
   expect(device.screenReader.focusCount).toBe(1);
+});
+
+test('the dialog hides the screen behind it from screen readers', () => {
   expect(screen.queryByLabelText('Title')).toBeNull();
 });
 

@@ -72,10 +72,15 @@ describe('ticking', () => {
     expect(listEntries()).toEqual(['B', 'C']);
   });
 
-  test('a tick plays a haptic and is announced', async () => {
+  test('a tick plays a haptic', async () => {
     const { device } = await renderApp({ items: ITEMS });
     await tapControl('checkbox', 'A');
     expect(device.haptics.tickCount).toBe(1);
+  });
+
+  test('a tick is announced', async () => {
+    const { device } = await renderApp({ items: ITEMS });
+    await tapControl('checkbox', 'A');
     expect(device.screenReader.announcements).toEqual(['Checked A. Undo is available.']);
   });
 

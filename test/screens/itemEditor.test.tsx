@@ -150,10 +150,15 @@ describe('timing', () => {
 });
 
 describe('saving', () => {
-  test('over-long pasted text is kept whole and gets an announced error', async () => {
-    const { device } = await openNewItem();
+  test('over-long pasted text is kept whole', async () => {
+    await openNewItem();
     await typeText('Memo', 'a'.repeat(1200));
     expect(screen.getByLabelText('Memo')).toHaveDisplayValue('a'.repeat(1200));
+  });
+
+  test('over-long pasted text gets an announced error', async () => {
+    const { device } = await openNewItem();
+    await typeText('Memo', 'a'.repeat(1200));
     expect(device.screenReader.announcements).toContain(
       'Too long by 200 characters. The limit is 1,000.',
     );
