@@ -32,13 +32,13 @@ export function getRegionState(states: readonly RegionState[], placeId: string):
 export function shouldNotifyOnExit(state: RegionState, place: Place, timestamp: number): boolean {
   if (state.insideGeometry !== serializeGeometry(place)) return false;
   if (state.lastNotifiedAt === null) return true;
-  // The absolute value keeps a clock that was set back from silencing the place until it catches up.
+  // The absolute value bounds the cooldown when `lastNotifiedAt` is ahead of a clock that was reset.
   return Math.abs(timestamp - Date.parse(state.lastNotifiedAt)) >= NOTIFICATION_COOLDOWN_MS;
 }
 
 /**
- * Drops the states of deleted places, and forgets "inside" for a place that is not monitored with
- * the same geometry. Returns `states` itself when nothing changes.
+ * Drops the states of deleted places, and clears `insideGeometry` unless the place is monitored
+ * with that geometry. Returns `states` itself when nothing changes.
  */
 export function resetStaleRegionStates(
   states: readonly RegionState[],

@@ -16,7 +16,7 @@ const MOVE_TRANSITION: CSSTransitionProperties = {
   transitionTimingFunction: 'ease-out',
 };
 
-/** Whether cells animate their position. It is off otherwise, or a recycled cell would fly past. */
+/** Whether cells animate their position. False during a scroll, which repositions cells. */
 export const CellMotionContext = createContext(false);
 
 /** Returns the value for `CellMotionContext`: true while a row is held, and for one move after. */

@@ -9,7 +9,7 @@ interface SelectedDay {
   selectDayOffset: (dayOffset: number) => void;
 }
 
-/** The selection returns to Today when the day changes, so the morning never opens on Tomorrow. */
+/** `dayOffset` resets to 0 when today's date changes. */
 export function useSelectedDay(): SelectedDay {
   const today = useToday();
   const [selection, setSelection] = useState({ today, dayOffset: 0 });

@@ -36,7 +36,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
     errors,
     canSave,
     updateValues,
-    finishWith,
+    submitWrite,
   } = useEditorForm(itemDraftSchema, () =>
     item ? toItemDraft(item, date) : createItemDraft(date),
   );
@@ -52,7 +52,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   }
 
   async function deleteAfterConfirmation(existingItem: CheckItem): Promise<void> {
-    if (await confirmDeletion(existingItem)) await finishWith(() => deleteItem(id));
+    if (await confirmDeletion(existingItem)) await submitWrite(() => deleteItem(id));
   }
 
   return (
@@ -60,7 +60,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
       bottomBar={
         <FormButtons
           canSave={canSave}
-          onSave={() => void finishWith(() => saveItem(id, draft))}
+          onSave={() => void submitWrite(() => saveItem(id, draft))}
           onCancel={() => navigation.goBack()}
         />
       }

@@ -8,7 +8,7 @@ export interface KeepFieldVisible {
   fieldProps: { onFocus: () => void; onBlur: () => void };
 }
 
-/** Scrolls a low field to the top of its page when it has focus and the keyboard shrinks the page. */
+/** Scrolls the field's section to the top of the page on focus, and on each layout while focused. */
 export function useKeepFieldVisible(): KeepFieldVisible {
   const pageRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const sectionTop = useRef(0);

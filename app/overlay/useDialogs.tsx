@@ -16,7 +16,7 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Swaps the buttons, so that a double tap cannot confirm two dialogs in a row. */
+  /** Swaps the buttons, so that repeated taps on one position cannot confirm two dialogs. */
   isConfirmFirst?: boolean;
 }
 

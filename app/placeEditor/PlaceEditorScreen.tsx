@@ -35,7 +35,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
     errors,
     canSave,
     updateValues,
-    finishWith,
+    submitWrite,
   } = useEditorForm(placeDraftSchema, () => createPlaceDraft(place));
 
   async function deleteAfterConfirmation({ name }: Place): Promise<void> {
@@ -45,7 +45,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await finishWith(() => deletePlace(id));
+    if (isConfirmed) await submitWrite(() => deletePlace(id));
   }
 
   return (
@@ -53,7 +53,7 @@ export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEdito
       bottomBar={
         <FormButtons
           canSave={canSave}
-          onSave={() => void finishWith(() => savePlace(toPlace(id, draft)))}
+          onSave={() => void submitWrite(() => savePlace(toPlace(id, draft)))}
           onCancel={() => navigation.goBack()}
         />
       }

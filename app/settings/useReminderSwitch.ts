@@ -11,7 +11,7 @@ interface ReminderSwitch {
   onChange: (isOn: boolean) => void;
 }
 
-/** Returns the props of a reminder's `Switch`. It shows on while `enable` prompts, then settles. */
+/** Returns the props of a reminder's `Switch`. `isOn` is also true while `enable` is pending. */
 export function useReminderSwitch(
   setting: 'dailyReminderOn' | 'leaveReminderOn',
   enable: () => Promise<ReminderBlocker | null>,
@@ -22,7 +22,7 @@ export function useReminderSwitch(
   const isStoredOn = useData((state) => state.settings[setting]);
   const [isEnabling, setIsEnabling] = useState(false);
 
-  async function turnOn(): Promise<void> {
+  async function enableReminder(): Promise<void> {
     setIsEnabling(true);
     const blocker = await enable().finally(() => setIsEnabling(false));
     if (!blocker) return;
@@ -37,6 +37,7 @@ export function useReminderSwitch(
   return {
     isOn: isStoredOn || isEnabling,
     disabled: isEnabling,
-    onChange: (isOn) => void awaitWrite(isOn ? turnOn() : updateSettings({ [setting]: false })),
+    onChange: (isOn) =>
+      void awaitWrite(isOn ? enableReminder() : updateSettings({ [setting]: false })),
   };
 }

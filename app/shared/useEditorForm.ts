@@ -12,7 +12,7 @@ interface EditorForm<Values> {
   canSave: boolean;
   updateValues: (changes: Partial<Values>) => void;
   /** Leaves the screen if `write` succeeds. Otherwise reports the error and keeps the values. */
-  finishWith: (write: () => Promise<void>) => Promise<void>;
+  submitWrite: (write: () => Promise<void>) => Promise<void>;
 }
 
 /** Holds and validates an editor's values, and asks before any navigation discards them. */
@@ -54,7 +54,7 @@ export function useEditorForm<Values extends object>(
     errors: values === initialValues ? {} : errors,
     canSave: status === 'editing' && Object.keys(errors).length === 0,
     updateValues,
-    async finishWith(write) {
+    async submitWrite(write) {
       setStatus('writing');
       // Lets the disabled Save button appear before a long list is serialized.
       await new Promise((resolve) => setTimeout(resolve));
